@@ -1,0 +1,6 @@
+export * from './dealAction'
+export * from './draft'
+export * from './refusal'
+export * from './runAction'
+export * from './types'
+export * from './recordIndex'

@@ -1,0 +1,3 @@
+import type { DealRules } from '../actions/types'
+
+export const checklistRules: DealRules = {}

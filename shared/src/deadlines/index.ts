@@ -1,0 +1,3 @@
+export * from './concerns'
+export * from './live'
+export * from './rules'

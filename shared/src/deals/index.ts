@@ -1,0 +1,5 @@
+export * from './attention'
+export * from './concern'
+export * from './dealCard'
+export * from './propertyActions'
+export * from './propertyForm'

@@ -1,0 +1,2 @@
+export * from './concerns'
+export * from './rules'

@@ -1,0 +1,3 @@
+import type { ConcernFinder } from '../deals/concern'
+
+export const termsConcerns: ConcernFinder = () => []

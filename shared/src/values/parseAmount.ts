@@ -1,0 +1,36 @@
+import { unclear, understood, type Parsed } from './parsed'
+import { tidySpaces } from './text'
+
+const LONGEST_AMOUNT = 40
+const CURRENCY =
+  /^(?:usd|cad|aud|gbp|us|ca|au|c|a)? ?[$£]? ?| ?(?:usd|cad|aud|gbp|dollars|pounds|[$£])$/g
+const AMOUNT = /^([\d, ]*?) ?(?:\.(\d*))? ?(k|thousand|m|mm|mil|million)?$/
+const GROUPED_DIGITS = /^(?:\d*|[1-9]\d{0,2}(?:(?:, ?| )\d{3})+)$/
+
+/** Reads an amount as people type or paste it, in cents. It never guesses. */
+export function parseAmount(typed: string): Parsed<number> {
+  const text = tidySpaces(typed)
+  if (text.length > LONGEST_AMOUNT) return unclear('That is too long to be an amount.')
+  if (/^[^\d]*[-−–(] ?[$£]?\d/.test(text)) return unclear('An amount cannot be negative.')
+
+  const match = AMOUNT.exec(text.toLowerCase().replace(CURRENCY, '').replace(/ ?, ?/g, ','))
+  const [, whole = '', fraction = '', scale] = match ?? []
+  if (!/\d/.test(whole + fraction)) {
+    return unclear('Enter an amount in digits, such as 412,000 or 412k.')
+  }
+  if (!GROUPED_DIGITS.test(whole)) {
+    return unclear(
+      `The digits in "${text}" are not in groups of three. Write thousands as 412,000 and cents as 412.50.`,
+    )
+  }
+
+  const centDigits = scale === undefined ? 2 : /^(k|thousand)$/.test(scale) ? 5 : 8
+  if (fraction.length > centDigits) {
+    return unclear(
+      fraction.length === 3
+        ? `The point in "${text}" could mark thousands or cents. Use a comma for thousands, or two digits for cents.`
+        : `"${text}" has a fraction of a cent.`,
+    )
+  }
+  return understood(Number(whole.replace(/\D/g, '') + fraction.padEnd(centDigits, '0')))
+}
