@@ -1,0 +1,1 @@
+export { AppRoot as default, RenderErrorScreen as ErrorBoundary } from '@/features/shell'

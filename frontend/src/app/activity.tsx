@@ -1,0 +1,1 @@
+export { WorkspaceActivityScreen as default } from '@/features/activity'

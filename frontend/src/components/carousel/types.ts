@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react'
+
+export interface CarouselProps {
+  index: number
+  onIndexChange(index: number): void
+  children: ReactElement[]
+}

@@ -1,0 +1,7 @@
+export * from './DatePickerSheet'
+export * from './FormChoice'
+export * from './FormDate'
+export * from './FormLocale'
+export * from './FormSheet'
+export * from './FormText'
+export * from './types'

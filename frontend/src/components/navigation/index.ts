@@ -1,0 +1,2 @@
+export * from './MissingScreen'
+export * from './routes'

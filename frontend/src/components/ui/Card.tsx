@@ -1,0 +1,71 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react'
+import { View, type ViewProps } from 'react-native'
+import { makeStyles, radius, space } from '@/theme'
+import { Inline, Stack } from './Layout'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+interface CardProps extends Pick<ViewProps, 'style' | 'role' | 'aria-label'> {
+  /** Makes the whole card one button, so it can hold no other. */
+  onPress?: () => unknown
+  children: ReactNode
+}
+
+export function Card({ onPress, style, ...rest }: CardProps): ReactElement {
+  const styles = useStyles()
+  const cardStyle = [styles.card, styles.padded, style]
+  return onPress ? (
+    <Tappable onPress={onPress} style={cardStyle} {...rest} />
+  ) : (
+    <View style={cardStyle} {...rest} />
+  )
+}
+
+/** A card of rows, with a line between each. */
+export function RowCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.card}>
+      {Children.toArray(children).map((row, position) => (
+        <Fragment key={isValidElement(row) ? row.key : position}>
+          {position > 0 && <View style={styles.divider} />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  )
+}
+
+interface GroupProps {
+  title: string
+  /** A count or a compact button, opposite the title. */
+  aside?: ReactNode
+  children: ReactNode
+}
+
+/** A titled part of a screen or sheet. Tests and screen readers find it as a group of that name. */
+export function Group({ title, aside, children }: GroupProps): ReactElement {
+  return (
+    <Stack gap="sm" role="group" aria-label={title}>
+      <Inline spread>
+        <Text variant="label" level={2}>
+          {title}
+        </Text>
+        {aside}
+      </Inline>
+      {children}
+    </Stack>
+  )
+}
+
+const useStyles = makeStyles((palette) => ({
+  card: {
+    backgroundColor: palette.card,
+    borderColor: palette.cardOutline,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    boxShadow: palette.glow,
+  },
+  padded: { padding: space.md, gap: space.sm },
+  divider: { height: 1, backgroundColor: palette.divider },
+}))

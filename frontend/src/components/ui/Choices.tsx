@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react'
+import { ScrollView, View } from 'react-native'
+import { makeStyles, radius, size, space } from '@/theme'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+export interface Choice<Value> {
+  value: Value
+  label: string
+}
+
+export function choicesFrom<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
+  return Object.entries<string>(labels).map(([value, label]) => ({ value: value as Value, label }))
+}
+
+export interface ChoicesProps<Value> {
+  label: string
+  choices: readonly Choice<Value>[]
+  value: Value
+  onChange(value: Value): unknown
+  edits?: boolean
+  /** One line that scrolls to the screen's edges, for filters. Otherwise the pills wrap. */
+  scrolls?: boolean
+}
+
+/** One of a few options, as pills. */
+export function Choices<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  edits,
+  scrolls,
+}: ChoicesProps<Value>): ReactElement {
+  const styles = useStyles()
+  const pills = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, scrolls ? styles.inset : styles.wrapping]}
+    >
+      {choices.map((choice) => {
+        const isChosen = choice.value === value
+        return (
+          <Tappable
+            key={choice.label}
+            role="radio"
+            aria-checked={isChosen}
+            aria-label={choice.label}
+            edits={edits}
+            onPress={() => onChange(choice.value)}
+            style={styles.target}
+          >
+            <View style={[styles.pill, isChosen && styles.chosen]}>
+              <Text variant="smallStrong" tone={isChosen ? 'onAccent' : 'body'}>
+                {choice.label}
+              </Text>
+            </View>
+          </Tappable>
+        )
+      })}
+    </View>
+  )
+  if (!scrolls) return pills
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {pills}
+    </ScrollView>
+  )
+}
+
+const useStyles = makeStyles((palette) => ({
+  group: { flexDirection: 'row', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  inset: { paddingHorizontal: space.md },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  target: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  pill: {
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.controlOutline,
+  },
+  chosen: { backgroundColor: palette.accent, borderColor: palette.accent },
+}))

@@ -1,0 +1,81 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { size, space, type Tone } from '@/theme'
+import { Icon, IconTile, type IconShape } from './Icon'
+import { Stack } from './Layout'
+import { Tappable, type TapProps } from './Tappable'
+import { Text } from './Text'
+
+export interface RowProps extends Partial<TapProps> {
+  title: string
+  subtitle?: string | null
+  icon?: IconShape
+  tone?: Tone
+  /** Shown at the end, inside the row's button. A chevron by default. */
+  badge?: ReactNode
+  /** Controls of their own, which stand outside the row's button. */
+  before?: ReactNode
+  after?: ReactNode
+  /** More lines under the subtitle. */
+  children?: ReactNode
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  badge,
+  before,
+  after,
+  children,
+  onPress,
+  ...tap
+}: RowProps): ReactElement {
+  const style = [
+    styles.body,
+    before != null && styles.afterControl,
+    after != null && styles.beforeControl,
+  ]
+  const content = (
+    <>
+      {icon && <IconTile shape={icon} tone={tone} />}
+      <Stack gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+        {children}
+      </Stack>
+      {badge ?? (onPress && !after && <Icon shape={ChevronRight} size={size.smallIcon} />)}
+    </>
+  )
+  return (
+    <View style={styles.row}>
+      {before != null && <View style={styles.control}>{before}</View>}
+      {onPress ? (
+        <Tappable {...tap} onPress={onPress} style={style}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {after != null && <View style={styles.control}>{after}</View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+  },
+  afterControl: { paddingLeft: 0 },
+  beforeControl: { paddingRight: 0 },
+  control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+})

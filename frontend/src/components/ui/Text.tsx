@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { typeScale, usePalette, type TextVariant, type Tone } from '@/theme'
+
+const defaultTones: Record<TextVariant, Tone> = {
+  display: 'heading',
+  title: 'heading',
+  heading: 'heading',
+  figure: 'heading',
+  strong: 'heading',
+  smallStrong: 'heading',
+  body: 'body',
+  small: 'secondary',
+  chip: 'secondary',
+  label: 'secondary',
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant
+  tone?: Tone | 'onAccent'
+  /** Makes it a heading: 1 for a screen's title, 2 for what is under it. */
+  level?: 1 | 2 | 3
+  centered?: boolean
+}
+
+export function Text({
+  variant = 'body',
+  tone,
+  level,
+  centered,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const color = usePalette()[tone ?? defaultTones[variant]]
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[
+        typeScale[variant],
+        { color, flexShrink: 1 },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  )
+}

@@ -1,0 +1,23 @@
+import { dealTable, index, recordTable } from '../tables'
+
+export const deadlineTables: string[] = [
+  ...recordTable('holidayOverride', {}, [
+    'date TEXT NOT NULL',
+    'name TEXT NOT NULL',
+    'observed INTEGER NOT NULL',
+  ]),
+  ...dealTable('deadline', {}, [
+    'title TEXT NOT NULL',
+    'source TEXT',
+    'dueDate TEXT',
+    'anchor TEXT',
+    'offsetDays INTEGER',
+    'countUnit TEXT',
+    'countRoll TEXT',
+    'cutoffTime TEXT',
+    'status TEXT NOT NULL',
+    'reminderMinutes INTEGER',
+    'reminderSetAt TEXT NOT NULL',
+  ]),
+  index('deadline', 'status', 'dueDate'),
+]

@@ -1,0 +1,22 @@
+import { bookkeepingTables } from './0001/bookkeeping'
+import { deadlineTables } from './0001/deadlines'
+import { dealTables } from './0001/deals'
+import { documentTables } from './0001/documents'
+import { inspectionTables } from './0001/inspection'
+import { repairTables } from './0001/repairs'
+import { termsTables } from './0001/terms'
+
+export type Migration = readonly string[]
+
+/** A database's format version is the number of these that it has run. Released ones never change. */
+export const migrations: readonly Migration[] = [
+  [
+    ...dealTables,
+    ...documentTables,
+    ...termsTables,
+    ...deadlineTables,
+    ...inspectionTables,
+    ...repairTables,
+    ...bookkeepingTables,
+  ],
+]

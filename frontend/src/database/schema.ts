@@ -1,0 +1,31 @@
+import type {
+  ActivityEntry,
+  DealCard,
+  RecordOf,
+  RecordType,
+  Tombstone,
+} from '@deal-workspace/shared'
+import type { Kysely } from 'kysely'
+import type { PersonLookups } from './personLookups'
+
+type Stored<Value> = Value extends boolean ? number : Value extends object ? string : Value
+
+/** A record as SQLite holds it: 0 and 1 for booleans, JSON text for lists. */
+export type Row<Shape> = { [Field in keyof Shape]: Stored<Shape[Field]> }
+
+/** The action that last wrote a row. */
+interface Provenance {
+  writtenBy: string
+}
+
+/** Each record type has a table of its own name. */
+type RecordTables = { [Type in RecordType]: Row<RecordOf<Type>> & Provenance }
+
+export interface Tables extends RecordTables {
+  person: RecordTables['person'] & PersonLookups
+  activityEntry: ActivityEntry
+  tombstone: Row<Tombstone> & Provenance
+  dealCard: DealCard
+}
+
+export type Database = Kysely<Tables>

@@ -1,0 +1,2 @@
+export * from './components/ActivitySection'
+export * from './components/WorkspaceActivityScreen'

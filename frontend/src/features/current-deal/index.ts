@@ -1,0 +1,6 @@
+export * from './components/ConcernRows'
+export * from './components/DealProvider'
+export * from './components/OnFocusedRecord'
+export * from './hooks/useDeal'
+export * from './hooks/useDealLinks'
+export * from './sectionLooks'

@@ -1,0 +1,59 @@
+import {
+  formatDate,
+  formatMoney,
+  sideLabels,
+  type Country,
+  type DealCard,
+  type WallClock,
+} from '@deal-workspace/shared'
+import { router } from 'expo-router'
+import { memo, type ReactElement } from 'react'
+import { routes } from '@/components/navigation'
+import { DueChip } from '@/components/DueChip'
+import { Card, Inline, Stack, Text } from '@/components/ui'
+import { StageChip } from '@/features/stages'
+import { makeStyles, space } from '@/theme'
+
+interface DealListCardProps {
+  card: DealCard
+  now: WallClock
+  country: Country
+}
+
+export const DealListCard = memo(function DealListCard({
+  card,
+  now,
+  country,
+}: DealListCardProps): ReactElement {
+  const styles = useStyles()
+  const client = card.clientName
+    ? `${sideLabels[card.side]}: ${card.clientName}`
+    : `${sideLabels[card.side]} side`
+  return (
+    <Card onPress={() => router.navigate(routes.deal(card.transactionId))}>
+      <Inline spread wrap>
+        <StageChip stage={card.stage} />
+        {card.priceCents ? (
+          <Text variant="strong">{formatMoney(card.priceCents, country)}</Text>
+        ) : null}
+      </Inline>
+      <Stack gap="none">
+        <Text variant="heading">{card.address}</Text>
+        <Text variant="small">{[card.locality, client].filter(Boolean).join(' · ')}</Text>
+      </Stack>
+      {card.nextDueDate && (
+        <Inline style={styles.next}>
+          <Stack gap="none" grow>
+            <Text variant="smallStrong">{card.nextTitle}</Text>
+            <Text variant="small">{formatDate(card.nextDueDate, 'weekday')}</Text>
+          </Stack>
+          <DueChip dueDate={card.nextDueDate} cutoffTime={card.nextCutoffTime} now={now} />
+        </Inline>
+      )}
+    </Card>
+  )
+})
+
+const useStyles = makeStyles((palette) => ({
+  next: { marginTop: space.xs, paddingTop: 12, borderTopWidth: 1, borderColor: palette.divider },
+}))

@@ -1,0 +1,3 @@
+export * from './components/FormPerson'
+export * from './components/PeopleScreen'
+export * from './components/PersonPickerSheet'

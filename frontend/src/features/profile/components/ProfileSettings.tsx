@@ -1,0 +1,3 @@
+export function ProfileSettings(): null {
+  return null
+}

@@ -1,0 +1,68 @@
+import {
+  propertyTypeLabels,
+  sideLabels,
+  type propertyForm,
+  type PropertyInput,
+} from '@deal-workspace/shared'
+import type { ReactElement } from 'react'
+import { useWatch, type Control } from 'react-hook-form'
+import type { z } from 'zod'
+import { FormAmount, FormChoice, FormText } from '@/components/form'
+import { choicesFrom, Inline, Stack } from '@/components/ui'
+import { FormPerson } from '@/features/people'
+
+export type TypedProperty = z.input<typeof propertyForm>
+
+export function PropertyFields({
+  control,
+}: {
+  control: Control<TypedProperty, unknown, PropertyInput>
+}): ReactElement {
+  const side = useWatch({ control, name: 'side' })
+  return (
+    <>
+      <FormText
+        control={control}
+        name="address"
+        label="Street address"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormText control={control} name="city" label="City" autoCapitalize="words" />
+      <Inline alignTop gap="md">
+        <Stack grow>
+          <FormText
+            control={control}
+            name="region"
+            label="State or region"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Stack>
+        <Stack grow>
+          <FormText
+            control={control}
+            name="postal"
+            label="Postal code"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Stack>
+      </Inline>
+      <FormChoice
+        control={control}
+        name="type"
+        label="Type"
+        choices={choicesFrom(propertyTypeLabels)}
+      />
+      <FormAmount control={control} name="listPriceCents" label="List price" />
+      <FormChoice
+        control={control}
+        name="side"
+        label="You represent the"
+        choices={choicesFrom(sideLabels)}
+      />
+      <FormPerson control={control} name="clientId" label="Client" role={side} />
+    </>
+  )
+}

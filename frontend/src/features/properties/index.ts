@@ -1,0 +1,2 @@
+export * from './components/DeletePropertySheet'
+export * from './components/PropertySheets'

@@ -1,0 +1,3 @@
+export function RegionSettings(): null {
+  return null
+}

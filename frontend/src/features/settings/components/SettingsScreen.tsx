@@ -1,0 +1,55 @@
+import { shortDisclaimer } from '@deal-workspace/shared'
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { routes } from '@/components/navigation'
+import {
+  Choices,
+  choicesFrom,
+  Group,
+  Page,
+  Row,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui'
+import { sectionLooks } from '@/features/current-deal'
+import { ProfileSettings } from '@/features/profile'
+import { RegionSettings } from '@/features/region'
+import { useDeviceSettings, type ThemeChoice } from '@/stores/deviceSettings'
+
+const themeLabels: Record<ThemeChoice, string> = { dark: 'Dark', light: 'Light', system: 'System' }
+
+export function SettingsScreen(): ReactElement {
+  const theme = useDeviceSettings((settings) => settings.theme)
+  return (
+    <Screen inTabs>
+      <ScreenHeader title="Settings" />
+      <Page>
+        <ProfileSettings />
+        <RegionSettings />
+        <Group title="Theme">
+          <Choices
+            label="Theme"
+            choices={choicesFrom(themeLabels)}
+            value={theme}
+            onChange={(chosen) => useDeviceSettings.setState({ theme: chosen })}
+          />
+        </Group>
+        <Group title="Records">
+          <RowCard>
+            <Row
+              icon={sectionLooks.activity.icon}
+              title="Workspace activity"
+              subtitle="People, settings and deleted properties"
+              onPress={() => router.navigate(routes.workspaceActivity)}
+            />
+          </RowCard>
+        </Group>
+        <Group title="Disclaimer">
+          <Text variant="small">{shortDisclaimer}</Text>
+        </Group>
+      </Page>
+    </Screen>
+  )
+}

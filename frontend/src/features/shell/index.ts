@@ -1,0 +1,4 @@
+export * from './components/AppRoot'
+export * from './components/HomeTabs'
+export * from './components/NotFoundScreen'
+export * from './components/RenderErrorScreen'

@@ -1,0 +1,3 @@
+export * from './components/CancelDealSheet'
+export * from './components/StageChip'
+export * from './components/StageStepper'

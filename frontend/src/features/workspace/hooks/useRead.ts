@@ -1,0 +1,85 @@
+import type { Change, RecordType } from '@deal-workspace/shared'
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+import { useState } from 'react'
+import type { WorkspaceStore } from '@/database'
+import { useOpenWorkspace } from './useWorkspace'
+
+const PAGE_SIZE = 50
+
+type Dependencies = {
+  /** The record types whose changes make the answer stale. Left out, any does. */
+  reads?: readonly RecordType[]
+  /** Changes inside other deals are then ignored. */
+  transactionId?: string | null
+}
+
+interface ReadOptions extends Dependencies {
+  key: readonly unknown[]
+  /** Shows the last answer while a new key loads, as a search does. */
+  keepsPrevious?: boolean
+}
+
+/** Reads from SQLite, and again after each write that touches what it read. */
+export function useRead<Data>(
+  { key, reads, transactionId, keepsPrevious }: ReadOptions,
+  load: (store: WorkspaceStore) => Promise<Data>,
+): UseQueryResult<Data> {
+  const open = useOpenWorkspace()
+  return useQuery({
+    queryKey: [open.key, ...key],
+    queryFn: () => load(open.store),
+    meta: { dependencies: { reads, transactionId } satisfies Dependencies },
+    placeholderData: keepsPrevious ? keepPreviousData : undefined,
+  })
+}
+
+export interface GrowingList<Item> {
+  query: UseQueryResult<Item[]>
+  /** For the list's `onEndReached`. */
+  showMore(): void
+}
+
+/** A list that loads a page more each time its end is reached. */
+export function useGrowingList<Item>(
+  options: ReadOptions,
+  load: (store: WorkspaceStore, limit: number) => Promise<Item[]>,
+): GrowingList<Item> {
+  const listKey = JSON.stringify(options.key)
+  const [grown, setGrown] = useState({ listKey, limit: PAGE_SIZE })
+  const limit = grown.listKey === listKey ? grown.limit : PAGE_SIZE
+  const query = useRead(
+    { keepsPrevious: true, ...options, key: [...options.key, limit] },
+    (store) => load(store, limit),
+  )
+  return {
+    query,
+    showMore() {
+      // Growing by half keeps the total read linear in the length of the list.
+      if (query.data?.length === limit)
+        setGrown({ listKey, limit: limit + Math.max(PAGE_SIZE, limit >> 1) })
+    },
+  }
+}
+
+export async function refreshReads(
+  client: QueryClient,
+  workspaceKey: string,
+  changes: readonly Change[],
+): Promise<void> {
+  await client.invalidateQueries({
+    queryKey: [workspaceKey],
+    predicate({ meta }) {
+      const { reads, transactionId } = (meta?.dependencies ?? {}) as Dependencies
+      return changes.some(
+        (change) =>
+          (reads?.includes(change.type) ?? true) &&
+          (!transactionId || !change.transactionId || change.transactionId === transactionId),
+      )
+    },
+  })
+}

@@ -1,0 +1,6 @@
+export * from './components/WorkspaceGate'
+export * from './hooks/useActionForm'
+export * from './hooks/useNow'
+export * from './hooks/useRead'
+export * from './hooks/useWorkspace'
+export * from './hooks/useWrite'

@@ -1,0 +1,3 @@
+export * from './fileFolder'
+export * from './fileStore'
+export * from './types'
