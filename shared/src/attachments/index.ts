@@ -1,1 +1,2 @@
-export {}
+export * from './actions'
+export * from './owner'

@@ -1,2 +1,4 @@
+export * from './actions'
 export * from './concerns'
+export * from './lists'
 export * from './rules'

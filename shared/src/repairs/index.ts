@@ -1,2 +1,6 @@
+export * from './actions'
 export * from './concerns'
+export * from './forms'
 export * from './rules'
+export * from './schedule'
+export * from './totals'

@@ -1,0 +1,74 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker'
+import { uprightJpeg } from './jpeg'
+import { CameraDenied, type Photo, type PhotoErrand } from './types'
+
+const ERRAND_KEY = 'photo-errand'
+const LONGEST_SIDE = 2400
+const MOST_PHOTOS_AT_ONCE = 20
+
+/** One at a time: each holds a full-size bitmap while it is converted. */
+async function photosOf({ assets }: ImagePickerResult): Promise<Photo[]> {
+  const photos: Photo[] = []
+  for (const { uri, fileName } of assets ?? []) {
+    try {
+      photos.push(await uprightJpeg(uri, LONGEST_SIDE))
+    } catch (cause) {
+      const name = fileName ? `"${fileName}"` : 'The photo'
+      throw new Error(`${name} could not be read as a picture. Try a JPEG or PNG.`, { cause })
+    }
+  }
+  return photos
+}
+
+/** Android may kill the app while another is in front, so the errand is stored first. */
+async function run(
+  errand: PhotoErrand,
+  launch: () => Promise<ImagePickerResult>,
+): Promise<Photo[]> {
+  await AsyncStorage.setItem(ERRAND_KEY, JSON.stringify(errand))
+  try {
+    return await photosOf(await launch())
+  } finally {
+    await AsyncStorage.removeItem(ERRAND_KEY)
+  }
+}
+
+/** Null where the user backed out. Throws `CameraDenied` without the permission. */
+export async function takePhoto(errand: PhotoErrand): Promise<Photo | null> {
+  if (!(await requestCameraPermissionsAsync()).granted) throw new CameraDenied()
+  const [photo] = await run(errand, () => launchCameraAsync({ mediaTypes: ['images'] }))
+  return photo ?? null
+}
+
+/** The system's photo picker, which needs no permission. */
+export function pickPhotos(errand: PhotoErrand): Promise<Photo[]> {
+  return run(errand, () =>
+    launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: MOST_PHOTOS_AT_ONCE,
+    }),
+  )
+}
+
+/** At launch: the photos for `purpose` that were taken while Android had killed the app. */
+export async function recoverPhotos<Target>(
+  purpose: string,
+): Promise<{ target: Target; photos: Photo[] } | null> {
+  const stored = await AsyncStorage.getItem(ERRAND_KEY)
+  const errand = JSON.parse(stored ?? 'null') as PhotoErrand<Target> | null
+  if (errand?.purpose !== purpose) return null
+  const result = await getPendingResultAsync()
+  if (!result) return null
+  await AsyncStorage.removeItem(ERRAND_KEY)
+  if ('code' in result) throw new Error(result.message)
+  return result.canceled ? null : { target: errand.target, photos: await photosOf(result) }
+}

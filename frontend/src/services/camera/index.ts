@@ -1,0 +1,3 @@
+export * from './camera'
+export { photoDataUri } from './jpeg'
+export * from './types'

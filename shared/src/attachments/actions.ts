@@ -1,0 +1,56 @@
+import { dealAction, type DealAction } from '../actions/dealAction'
+import { refuse } from '../actions/refusal'
+import { MAX_LINE_LENGTH, type Attachment } from '../records'
+import { attachmentsOf, ownerFieldsOf, type AttachmentOwner } from './owner'
+
+const MAX_ATTACHMENT_MEGABYTES = 50
+
+/** Why a file of this size cannot be attached. Ask before reading it. */
+export function attachmentSizeProblem(name: string, byteSize: number): string | undefined {
+  if (byteSize === 0) return `"${name}" is empty.`
+  return byteSize > MAX_ATTACHMENT_MEGABYTES * 1024 * 1024
+    ? `"${name}" is too large. A file can be at most ${MAX_ATTACHMENT_MEGABYTES} MB.`
+    : undefined
+}
+
+/** The extension that a picked file is stored under. */
+export function attachmentExtension(fileName: string): string {
+  return /\.([a-z0-9]{1,8})$/.exec(fileName.trim().toLowerCase())?.[1] ?? 'bin'
+}
+
+function nextPhotoName(siblings: readonly Attachment[]): string {
+  const numbers = siblings.map(({ name }) => Number(/^Photo (\d{1,6})$/.exec(name)?.[1] ?? 0))
+  return `Photo ${Math.max(0, ...numbers) + 1}`
+}
+
+export interface AttachmentInput extends Pick<Attachment, 'fileKey' | 'byteSize'> {
+  owner: AttachmentOwner
+  /** Null numbers it as a photo: a camera's own file names say nothing. */
+  name: string | null
+}
+
+export const addAttachment: DealAction<AttachmentInput, Attachment> = dealAction(
+  (draft, deal, { owner, name, fileKey, byteSize }) => {
+    const siblings = attachmentsOf(deal, owner)
+    const twin = siblings.find((attachment) => attachment.fileKey === fileKey)
+    if (twin) refuse(`That is already attached, as "${twin.name}".`)
+    const title = name?.trim().slice(0, MAX_LINE_LENGTH) || nextPhotoName(siblings)
+    const problem = attachmentSizeProblem(title, byteSize)
+    if (problem) refuse(problem)
+    if ('checklistItemId' in owner) {
+      draft.update('checklistItem', owner.checklistItemId, { touched: true })
+    }
+    return draft.create('attachment', {
+      ...ownerFieldsOf(owner),
+      transactionId: deal.transaction.id,
+      name: title,
+      fileKey,
+      byteSize,
+      createdAt: draft.context.now,
+    })
+  },
+)
+
+export const removeAttachment: DealAction<{ attachmentId: string }> = dealAction(
+  (draft, _deal, { attachmentId }) => draft.remove('attachment', attachmentId),
+)
