@@ -1,3 +1,6 @@
 export * from './actions'
 export * from './concerns'
+export * from './downPayment'
+export * from './form'
 export * from './rules'
+export * from './summary'

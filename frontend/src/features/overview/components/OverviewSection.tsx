@@ -1,6 +1,23 @@
+import { needsAttention } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
-import { Page } from '@/components/ui'
+import { Group, Notice, Page } from '@/components/ui'
+import { ConcernRows, useDeal } from '@/features/current-deal'
+import { useNow } from '@/features/workspace'
+import { DealSummaryCard } from './DealSummaryCard'
 
 export function OverviewSection(): ReactElement {
-  return <Page>{null}</Page>
+  const deal = useDeal()
+  const concerns = needsAttention(deal, useNow())
+  const { cancelReason } = deal.transaction
+  return (
+    <Page>
+      {cancelReason && <Notice tone="warning" text={`Cancelled: ${cancelReason}`} />}
+      <DealSummaryCard />
+      {concerns.length > 0 && (
+        <Group title="Needs attention">
+          <ConcernRows concerns={concerns} />
+        </Group>
+      )}
+    </Page>
+  )
 }

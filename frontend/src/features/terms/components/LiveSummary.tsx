@@ -1,0 +1,23 @@
+import { termsSoFar, termsSummary, type AgreedTerms, type TypedTerms } from '@deal-workspace/shared'
+import { use, type ReactElement } from 'react'
+import { useWatch, type Control } from 'react-hook-form'
+import { FormCountry } from '@/components/form'
+import { Card, Group, Text } from '@/components/ui'
+
+export function LiveSummary({
+  control,
+}: {
+  control: Control<TypedTerms, unknown, AgreedTerms>
+}): ReactElement {
+  const country = use(FormCountry)
+  const summary = termsSummary(termsSoFar(useWatch({ control }), country), country)
+  return (
+    <Group title="In plain language">
+      <Card>
+        <Text tone={summary ? 'body' : 'secondary'}>
+          {summary || 'The summary appears here as you type.'}
+        </Text>
+      </Card>
+    </Group>
+  )
+}

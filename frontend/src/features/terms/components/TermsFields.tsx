@@ -1,0 +1,110 @@
+import {
+  contingencyLabels,
+  financingTypeLabels,
+  keysOf,
+  type AgreedTerms,
+  type FinancingType,
+  type TypedTerms,
+} from '@deal-workspace/shared'
+import type { ReactElement, ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import { FormAmount, FormChoice, FormDate, FormText, type SavingForm } from '@/components/form'
+import { choicesFrom, Group, Inline, Stack, Text } from '@/components/ui'
+import { useLinkedFinancing } from '../hooks/useLinkedFinancing'
+
+const financingChoices = [...choicesFrom(financingTypeLabels), { value: null, label: 'Not set' }]
+
+/** Two to a line where they fit. */
+function Half({ children }: { children: ReactNode }): ReactElement {
+  return <Stack style={{ flexGrow: 1, flexBasis: '40%' }}>{children}</Stack>
+}
+
+const unit = (text: string): ReactElement => (
+  <Text tone="secondary" aria-hidden style={{ flexShrink: 0, paddingRight: 12 }}>
+    {text}
+  </Text>
+)
+
+export function TermsFields({ form }: { form: SavingForm<TypedTerms, AgreedTerms> }): ReactElement {
+  const { control } = form
+  const isCash = useWatch({ control, name: 'financingType' }) === 'cash'
+  const linked = useLinkedFinancing({
+    read: () => form.getValues(),
+    write: (name, text) =>
+      form.setValue(name, text, {
+        shouldDirty: true,
+        shouldValidate: form.getFieldState(name).invalid,
+      }),
+  })
+
+  return (
+    <>
+      <Group title="Money">
+        <FormAmount
+          control={control}
+          name="priceCents"
+          label="Price"
+          onChangeText={linked.onPrice}
+        />
+        <Inline wrap alignTop gap="md">
+          <Half>
+            <FormAmount control={control} name="earnestMoneyCents" label="Earnest money" />
+          </Half>
+          <Half>
+            <FormAmount control={control} name="concessionsCents" label="Seller concessions" />
+          </Half>
+        </Inline>
+      </Group>
+      <Group title="Financing">
+        <FormChoice<TypedTerms, AgreedTerms, FinancingType | null>
+          control={control}
+          name="financingType"
+          label="Type"
+          choices={financingChoices}
+          onChoose={linked.onFinancing}
+        />
+        <Inline wrap alignTop gap="md">
+          <Half>
+            <FormAmount
+              control={control}
+              name="loanAmountCents"
+              label="Loan amount"
+              onChangeText={linked.onLoan}
+              {...(isCash && { readOnly: true, hint: 'Cash has no loan.' })}
+            />
+          </Half>
+          <Half>
+            <FormText
+              control={control}
+              name="downPaymentPct"
+              label="Down payment"
+              inputMode="decimal"
+              after={unit('%')}
+              onChangeText={linked.onDownPayment}
+              {...(isCash && { readOnly: true })}
+            />
+          </Half>
+        </Inline>
+      </Group>
+      <Group title="Dates">
+        <FormDate control={control} name="acceptanceDate" label="Acceptance date" />
+        <FormDate control={control} name="closingDate" label="Closing date" />
+      </Group>
+      <Group title="Contingencies">
+        <Text variant="small">Days after acceptance. Leave blank any that the contract lacks.</Text>
+        <Inline wrap alignTop gap="md">
+          {keysOf(contingencyLabels).map((type) => (
+            <Half key={type}>
+              <FormText
+                control={control}
+                name={`${type}Days`}
+                label={`${contingencyLabels[type]} days`}
+                inputMode="numeric"
+              />
+            </Half>
+          ))}
+        </Inline>
+      </Group>
+    </>
+  )
+}
