@@ -1,1 +1,2 @@
 export * from './components/BidsSection'
+export * from './components/NewBidRequestSheet'

@@ -1,1 +1,2 @@
+export * from './components/AddFindingButton'
 export * from './components/InspectionSection'

@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test'
+import { button, choice, fill, sheet } from './app'
+
+export interface NewFinding {
+  title: string
+  severity?: 'Safety' | 'Major' | 'Minor'
+  location?: string
+  notes?: string
+}
+
+export async function fillFinding(page: Page, { title, severity, location, notes }: NewFinding) {
+  await fill(sheet(page), {
+    Title: title,
+    ...(location && { Location: location }),
+    ...(notes && { Notes: notes }),
+  })
+  if (severity) await choice(sheet(page), severity).click()
+}
+
+/** From the Inspection section, or from the viewer, which supplies the document and page. */
+export async function addFinding(page: Page, finding: NewFinding) {
+  await button(page, 'Add finding').click()
+  await fillFinding(page, finding)
+  await button(sheet(page), 'Save').click()
+  await expect(sheet(page)).toBeHidden()
+}

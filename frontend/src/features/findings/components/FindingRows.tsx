@@ -1,0 +1,52 @@
+import type { Finding } from '@deal-workspace/shared'
+import { useState, type ReactElement } from 'react'
+import { Button, Row, RowCard } from '@/components/ui'
+import { useDealLinks } from '@/features/current-deal'
+import { SeverityChip } from './SeverityChip'
+
+const SHOWN_AT_FIRST = 6
+
+export function placeOf({ location, page }: Finding): string {
+  return [location, page && `page ${page}`].filter(Boolean).join(' · ')
+}
+
+interface FoldedRowsProps {
+  findings: readonly Finding[]
+  children(finding: Finding): ReactElement
+}
+
+/** A card of findings that shows the first few until the rest are asked for. */
+export function FoldedRows({ findings, children }: FoldedRowsProps): ReactElement {
+  const [isUnfolded, setUnfolded] = useState(false)
+  const isFolded = !isUnfolded && findings.length > SHOWN_AT_FIRST + 1
+  return (
+    <RowCard>
+      {(isFolded ? findings.slice(0, SHOWN_AT_FIRST) : findings).map(children)}
+      {isFolded && (
+        <Button
+          variant="text"
+          label={`Show all ${findings.length}`}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+    </RowCard>
+  )
+}
+
+/** Each row opens its finding. */
+export function FindingRows({ findings }: { findings: readonly Finding[] }): ReactElement {
+  const { openRecord } = useDealLinks()
+  return (
+    <FoldedRows findings={findings}>
+      {(finding) => (
+        <Row
+          key={finding.id}
+          title={finding.title}
+          subtitle={placeOf(finding)}
+          badge={<SeverityChip severity={finding.severity} />}
+          onPress={() => openRecord('inspection', finding.id)}
+        />
+      )}
+    </FoldedRows>
+  )
+}
