@@ -17,6 +17,10 @@ export function createRepair(
   deal: Deal,
   { title, bidId, findingIds }: Pick<Repair, 'title' | 'bidId' | 'findingIds'>,
 ): Repair {
+  for (const id of findingIds) {
+    if (draft.get('finding', id).outcome !== 'open') continue
+    draft.update('finding', id, { outcome: 'repair_requested' })
+  }
   return draft.create('repair', {
     transactionId: deal.transaction.id,
     title,

@@ -1,0 +1,3 @@
+export * from './components/Attachments'
+export * from './components/PhotoRecovery'
+export * from './components/Thumbnail'
