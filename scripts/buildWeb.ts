@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { basename, join } from 'node:path'
 import { runExpo } from './expo'
 
 const stampPath = 'frontend/dist/web.stamp'
@@ -12,6 +12,20 @@ const inputs = [
   'frontend/app.config.ts',
   'frontend/metro.config.js',
   'scripts/buildWeb.ts',
+]
+
+/** The app serves all of pdf.js itself, so that reading a document contacts no other host. */
+const pdfjsFiles = [
+  'LICENSE',
+  'legacy/build/pdf.min.mjs',
+  'legacy/build/pdf.worker.min.mjs',
+  'legacy/web/pdf_viewer.mjs',
+  'legacy/web/pdf_viewer.css',
+  'legacy/web/images',
+  'cmaps',
+  'iccs',
+  'standard_fonts',
+  'wasm',
 ]
 
 function filesIn(path: string): string[] {
@@ -27,10 +41,13 @@ const stamp = hash.digest('hex')
 
 if (!existsSync(stampPath) || readFileSync(stampPath, 'utf8') !== stamp) {
   console.log('Building the app…')
-  cpSync(
-    'node_modules/pdfjs-dist/legacy/build/pdf.worker.min.mjs',
-    'frontend/public/vendor/pdfjs/pdf.worker.min.mjs',
-  )
+  for (const path of pdfjsFiles) {
+    cpSync(
+      join('node_modules/pdfjs-dist', path),
+      join('frontend/public/vendor/pdfjs', basename(path)),
+      { recursive: true },
+    )
+  }
   runExpo(['export', '--platform', 'web', '--output-dir', 'dist/web'])
   writeFileSync(stampPath, stamp)
 }

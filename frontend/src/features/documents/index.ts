@@ -1,1 +1,4 @@
+export * from './components/DocumentSheet'
 export * from './components/DocumentsSection'
+export * from './components/FormDocument'
+export * from './hooks/useShareDocument'

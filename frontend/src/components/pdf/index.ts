@@ -1,0 +1,2 @@
+export * from './PdfView'
+export * from './types'

@@ -1,0 +1,2 @@
+export * from './pickFiles'
+export * from './types'
