@@ -1,0 +1,17 @@
+import { screen } from 'expo-router/testing-library'
+import { choose, fill, tap } from './app'
+
+/** From the Deals List, adds a property and lands on its Overview. */
+export async function addProperty(address = '12 Alder Lane') {
+  await tap('Add property')
+  await fill({ 'Street address': address, City: 'Austin' })
+  await tap('Save property')
+  await screen.findByRole('button', { name: 'Stage: Offer' })
+}
+
+export async function moveToStage(stage: string) {
+  await tap(/^Stage:/)
+  await choose(stage)
+  await tap(`Move to ${stage}`)
+  await screen.findByRole('button', { name: `Stage: ${stage}` })
+}
