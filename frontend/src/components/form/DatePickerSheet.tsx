@@ -69,6 +69,8 @@ export function DatePickerSheet({ title, selected, onPick }: DatePickerSheetProp
   return (
     <Sheet title={title}>
       <Calendar
+        // The calendar reads its theme only once.
+        key={canvas}
         initialDate={selected}
         markedDates={selected ? { [selected]: { selected: true } } : undefined}
         showSixWeeks
