@@ -50,7 +50,14 @@ function Input({ invalid, before, after, onFocus, onBlur, ...input }: InputProps
   const palette = usePalette()
   const [isFocused, setFocused] = useState(false)
   return (
-    <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        invalid && styles.invalid,
+        isFocused && invalid && styles.focusedInvalid,
+      ]}
+    >
       {before}
       <TextInput
         {...{ 'aria-invalid': invalid }}
@@ -123,6 +130,7 @@ const useStyles = makeStyles((palette) => ({
   },
   focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
   invalid: { borderColor: palette.bad },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${palette.bad}` },
   input: {
     flex: 1,
     minWidth: 0,

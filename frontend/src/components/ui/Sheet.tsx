@@ -122,7 +122,12 @@ const useStyles = makeStyles((palette) => ({
     outlineStyle: 'solid',
   },
   tall: { flexGrow: 1 },
-  header: { paddingLeft: space.md, paddingRight: space.xs, paddingTop: space.sm },
+  header: {
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingTop: 12,
+    paddingBottom: space.xs,
+  },
   body: { padding: space.md, paddingTop: space.sm, gap: space.md },
   footer: { padding: space.md, borderTopWidth: 1, borderColor: palette.divider },
 }))

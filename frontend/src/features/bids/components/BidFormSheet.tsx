@@ -80,7 +80,7 @@ export function BidFormSheet({
           findings={findingsAmong(deal, asked)}
         />
       )}
-      
+
       <FormText control={control} name="notes" label="Notes" multiline />
     </FormSheet>
   )

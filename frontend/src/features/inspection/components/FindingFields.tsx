@@ -58,9 +58,7 @@ export function FindingFields({
       />
       <LocationField control={control} />
       <Inline alignTop>
-        <Stack style={{ flex: 5 }}>
-          
-        </Stack>
+        <Stack style={{ flex: 5 }}></Stack>
         <Stack style={{ flex: 2 }}>
           <FormText control={control} name="page" label="Page" inputMode="numeric" />
         </Stack>

@@ -129,7 +129,6 @@ export function FindingSheet({ findingId }: { findingId: string }): ReactElement
       {finding.notes ? <Text selectable>{finding.notes}</Text> : null}
       <Outcome finding={finding} />
       <Chain finding={finding} />
-      
     </Sheet>
   )
 }

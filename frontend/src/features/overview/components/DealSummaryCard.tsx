@@ -10,6 +10,7 @@ import type { ReactElement } from 'react'
 import { Button, Card, Figure, Inline, Text } from '@/components/ui'
 import { useDeal, useDealLinks } from '@/features/current-deal'
 import { useNow } from '@/features/workspace'
+import { space } from '@/theme'
 
 function describeDaysToGo(days: number): string {
   if (days === 0) return 'Today'
@@ -26,7 +27,7 @@ export function DealSummaryCard(): ReactElement {
   const money = (cents: number): string => formatMoney(cents, workspace.country)
 
   return (
-    <Card>
+    <Card style={{ gap: space.md }}>
       <Inline wrap alignTop gap="md">
         <Figure
           label="Price"
