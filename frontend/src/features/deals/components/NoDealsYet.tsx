@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { Button, Card, EmptyState, Page, useSheets } from '@/components/ui'
 import { NewPropertySheet } from '@/features/properties'
+import { SampleDealButton } from './SampleDealButton'
 
 export function NoDealsYet(): ReactElement {
   const sheets = useSheets()
@@ -20,6 +21,7 @@ export function NoDealsYet(): ReactElement {
             icon={Plus}
             onPress={() => sheets.open(<NewPropertySheet />)}
           />
+          <SampleDealButton />
         </EmptyState>
       </Card>
     </Page>

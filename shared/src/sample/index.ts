@@ -1,0 +1,2 @@
+export * from './sampleDeal'
+export * from './sampleReport'
