@@ -41,6 +41,14 @@ export const approveBid: DealAction<{ bidId: string }> = dealAction((draft, deal
       `The bid from ${draft.wording.nameOf('bid', approved.id)} is already approved. Withdraw that approval first.`,
     )
   }
+  const inRepair = deal.repairs
+    .flatMap((repair) => repair.findingIds)
+    .find((id) => findingIds.includes(id))
+  if (inRepair) {
+    refuse(
+      `"${draft.wording.nameOf('finding', inRepair)}" already has a repair. Remove that repair, or take the finding out of this bid.`,
+    )
+  }
   for (const { id } of bids)
     draft.update('bid', id, { status: id === bidId ? 'approved' : 'rejected' })
   const coversAll = isSameSet(findingIds, request.findingIds)

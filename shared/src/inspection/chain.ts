@@ -10,7 +10,8 @@ export interface ChainLink {
   title: string
   /** Where the finding stands there: "2 bids", "Repair Apr 9", "Repaired". */
   standing: string
-  state: 'stalled' | 'waiting' | 'done'
+  /** `left` means that the request was settled without this finding. */
+  state: 'unsent' | 'waiting' | 'left' | 'done'
 }
 
 function repairStanding({ status, scheduledDate }: Repair): string {
@@ -29,13 +30,13 @@ function requestStanding(
   if (approved) {
     return approved.findingIds.includes(findingId)
       ? { standing: 'Bid approved', state: 'done' }
-      : { standing: 'Not in the approved bid', state: 'stalled' }
+      : { standing: 'Not in the approved bid', state: 'left' }
   }
   const count = bids.filter(({ findingIds }) => findingIds.includes(findingId)).length
   if (count > 0) return { standing: countOf(count, 'bid'), state: 'waiting' }
   return request.sentAt || bids.length > 0
     ? { standing: 'Waiting for bids', state: 'waiting' }
-    : { standing: 'Request not sent', state: 'stalled' }
+    : { standing: 'Request not sent', state: 'unsent' }
 }
 
 /** The finding's requests, then its repairs, each oldest first. The last is where it stands. */

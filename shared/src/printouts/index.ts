@@ -1,1 +1,5 @@
-export {}
+export * from './bidRequest'
+export * from './html'
+export * from './layout'
+export * from './profile'
+export { PAGE_MARGIN_POINTS } from './styles'

@@ -1,1 +1,2 @@
 export * from './components/ProfileSettings'
+export * from './components/ProfileSheet'

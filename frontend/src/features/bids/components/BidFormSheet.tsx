@@ -10,6 +10,7 @@ import type { ReactElement } from 'react'
 import { FormAmount, FormSheet, FormText } from '@/components/form'
 import { Inline, Stack, useThisSheet } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
+import { FormDocument } from '@/features/documents'
 import { FormFindings } from '@/features/findings'
 import { FormPerson } from '@/features/people'
 import { useActionForm } from '@/features/workspace'
@@ -80,7 +81,7 @@ export function BidFormSheet({
           findings={findingsAmong(deal, asked)}
         />
       )}
-
+      <FormDocument control={control} name="documentId" label="Quote" category="bid" />
       <FormText control={control} name="notes" label="Notes" multiline />
     </FormSheet>
   )

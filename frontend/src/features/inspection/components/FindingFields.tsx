@@ -10,6 +10,7 @@ import type { z } from 'zod'
 import { FormChoice, FormText } from '@/components/form'
 import { Choices, choicesFrom, Inline, Stack } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
+import { FormDocument } from '@/features/documents'
 
 const MOST_SUGGESTED = 12
 
@@ -58,7 +59,14 @@ export function FindingFields({
       />
       <LocationField control={control} />
       <Inline alignTop>
-        <Stack style={{ flex: 5 }}></Stack>
+        <Stack style={{ flex: 5 }}>
+          <FormDocument
+            control={control}
+            name="documentId"
+            label="Source document"
+            category="inspection"
+          />
+        </Stack>
         <Stack style={{ flex: 2 }}>
           <FormText control={control} name="page" label="Page" inputMode="numeric" />
         </Stack>

@@ -20,6 +20,7 @@ import {
   Text,
   useSheets,
 } from '@/components/ui'
+import { Attachments } from '@/features/attachments'
 import { NewBidRequestSheet } from '@/features/bids'
 import { sectionLooks, useDeal, useDealAction, useDealLinks } from '@/features/current-deal'
 import { DeleteRecordSheet, GoneSheet, RecordTools, SeverityChip } from '@/features/findings'
@@ -129,6 +130,7 @@ export function FindingSheet({ findingId }: { findingId: string }): ReactElement
       {finding.notes ? <Text selectable>{finding.notes}</Text> : null}
       <Outcome finding={finding} />
       <Chain finding={finding} />
+      <Attachments owner={{ findingId }} />
     </Sheet>
   )
 }
