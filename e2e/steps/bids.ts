@@ -23,7 +23,7 @@ export async function requestBids(
   await button(page, 'New bid request').click()
   for (const name of findings) await page.getByRole('checkbox', { name, exact: true }).click()
   await addContractors(page, contractors)
-  await button(page, 'Create request').click()
+  await button(page, 'Save for later').click()
   await expect(sheet(page)).toBeHidden()
 }
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test'
-import { button, choice, fill, sheet } from './app'
+import { button, choice, field, fill, section, sheet } from './app'
 
 export interface NewFinding {
   title: string
@@ -24,3 +24,11 @@ export async function addFinding(page: Page, finding: NewFinding) {
   await button(sheet(page), 'Save').click()
   await expect(sheet(page)).toBeHidden()
 }
+
+export async function saveAndAddAnother(page: Page) {
+  await button(page, 'Save and add another').click()
+  await expect(field(page, 'Title')).toHaveValue('')
+}
+
+export const findingRow = (page: Page, title: string) =>
+  section(page).getByRole('button').filter({ hasText: title })

@@ -1,17 +1,54 @@
-import { deleteBidRequest, findingsAmong, formatDate } from '@deal-workspace/shared'
+import {
+  deleteBidRequest,
+  findingsAmong,
+  formatDate,
+  formatInstant,
+  markRequestSent,
+  phaseOf,
+} from '@deal-workspace/shared'
+import Share from 'lucide-react-native/icons/share'
 import type { ReactElement } from 'react'
-import { Group, RowCard, Sheet, Text } from '@/components/ui'
-import { useDeal } from '@/features/current-deal'
+import { Button, Group, Inline, RowCard, Sheet, Text } from '@/components/ui'
+import { useDeal, useDealAction } from '@/features/current-deal'
 import { DeleteRecordSheet, FindingRows, GoneSheet, RecordTools } from '@/features/findings'
+import { useNow } from '@/features/workspace'
+import { useSendRequest } from '../hooks/useSendRequest'
 import { BidTable } from './BidTable'
 import { EditBidRequestSheet } from './EditBidRequestSheet'
+import { PhaseChip } from './PhaseChip'
 
 export function BidRequestSheet({ bidRequestId }: { bidRequestId: string }): ReactElement {
   const deal = useDeal()
+  const today = useNow().date
+  const send = useSendRequest()
+  const markSent = useDealAction(markRequestSent)
   const request = deal.bidRequests.find(({ id }) => id === bidRequestId)
   if (!request) return <GoneSheet noun="bid request" />
+
+  const { title, sentAt, replyBy, findingIds } = request
+  const footer = (
+    <Inline wrap>
+      <Button
+        edits
+        variant="text"
+        label={sentAt ? 'Mark not sent' : 'Mark as sent'}
+        onPress={() => markSent({ bidRequestId, isSent: !sentAt })}
+      />
+      <Button
+        grow
+        variant={sentAt ? 'outline' : 'filled'}
+        icon={Share}
+        label={sentAt ? 'Send again' : 'Send PDF'}
+        onPress={() => send(bidRequestId)}
+      />
+    </Inline>
+  )
   return (
-    <Sheet title={request.title} subtitle="Bid request">
+    <Sheet
+      title={title}
+      subtitle={sentAt ? `Sent ${formatInstant(sentAt, deal.workspace.timeZone)}` : 'Bid request'}
+      footer={footer}
+    >
       <RecordTools
         noun="bid request"
         editSheet={<EditBidRequestSheet bidRequestId={bidRequestId} />}
@@ -24,15 +61,14 @@ export function BidRequestSheet({ bidRequestId }: { bidRequestId: string }): Rea
           />
         }
       >
-        {request.replyBy ? (
-          <Text variant="small">Reply by {formatDate(request.replyBy, 'weekday')}</Text>
-        ) : null}
+        <PhaseChip phase={phaseOf(deal, request, today)} />
+        {replyBy ? <Text variant="small">Reply by {formatDate(replyBy, 'weekday')}</Text> : null}
       </RecordTools>
       <RowCard>
         <BidTable request={request} />
       </RowCard>
       <Group title="Findings">
-        <FindingRows findings={findingsAmong(deal, request.findingIds)} />
+        <FindingRows findings={findingsAmong(deal, findingIds)} />
       </Group>
     </Sheet>
   )

@@ -1,27 +1,25 @@
-import { countOf, formatDate, type BidRequest } from '@deal-workspace/shared'
+import { phaseOf, requestSummary, type BidRequest, type DateString } from '@deal-workspace/shared'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { Button, EmptyState, Fab, ListPage, Page, Row, RowCard, useSheets } from '@/components/ui'
 import { OnFocusedRecord, sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
+import { useNow } from '@/features/workspace'
 import { BidRequestSheet } from './BidRequestSheet'
 import { BidSheet } from './BidSheet'
 import { BidTable } from './BidTable'
 import { NewBidRequestSheet } from './NewBidRequestSheet'
+import { PhaseChip } from './PhaseChip'
 
-function RequestCard({ request }: { request: BidRequest }): ReactElement {
+function RequestCard({ request, today }: { request: BidRequest; today: DateString }): ReactElement {
+  const deal = useDeal()
   const sheets = useSheets()
-  const { id, title, findingIds, replyBy } = request
   return (
     <RowCard>
       <Row
-        title={title}
-        subtitle={[
-          countOf(findingIds.length, 'finding'),
-          replyBy && `Reply by ${formatDate(replyBy, 'short')}`,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-        onPress={() => sheets.open(<BidRequestSheet bidRequestId={id} />)}
+        title={request.title}
+        subtitle={requestSummary(deal, request)}
+        badge={<PhaseChip phase={phaseOf(deal, request, today)} />}
+        onPress={() => sheets.open(<BidRequestSheet bidRequestId={request.id} />)}
       />
       <BidTable request={request} />
     </RowCard>
@@ -54,6 +52,7 @@ function NoRequests({ onAdd }: { onAdd(): void }): ReactElement {
 
 export function BidsSection(): ReactElement {
   const { bidRequests, bids } = useDeal()
+  const today = useNow().date
   const sheets = useSheets()
   const add = (): void => sheets.open(<NewBidRequestSheet />)
   const open = (id: string): void =>
@@ -76,7 +75,7 @@ export function BidsSection(): ReactElement {
               right.createdAt.localeCompare(left.createdAt),
             )}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <RequestCard request={item} />}
+            renderItem={({ item }) => <RequestCard request={item} today={today} />}
           />
           <Fab edits label="New bid request" icon={Plus} onPress={add} />
         </>

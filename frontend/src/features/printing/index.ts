@@ -1,0 +1,2 @@
+export * from './components/PrintoutSheet'
+export * from './printablePhotos'

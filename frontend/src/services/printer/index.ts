@@ -1,0 +1,2 @@
+export * from './htmlToPdf'
+export * from './sharePrintout'
