@@ -20,9 +20,9 @@ export function PdfView({
   const [width, setWidth] = useState(0)
 
   const start = useEffectEvent((ready: PDFViewer) => {
-    // Set at once, or the first page would be drawn on the way to the wanted one.
-    zoomViewer(ready, zoom)
+    // At once and in this order, or the first page is drawn on the way to the wanted one.
     ready.currentPageNumber = Math.min(page, ready.pagesCount)
+    zoomViewer(ready, zoom)
     setViewer(ready)
     onLoaded?.(ready.pagesCount)
   })

@@ -12,7 +12,8 @@ export async function openFileFolder(workspaceKey: string): Promise<FileFolder> 
       const handle = await folder.getFileHandle(key, { create: true })
       if ((await handle.getFile()).size === bytes.byteLength) return
       const stream = await handle.createWritable()
-      await stream.write(bytes)
+      // Given bare bytes, Chromium reports a full disk as a broken pipe.
+      await stream.write(new Blob([bytes]))
       await stream.close()
     },
     read: async (key) => new Uint8Array(await (await fileOf(key)).arrayBuffer()),

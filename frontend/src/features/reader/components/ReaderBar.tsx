@@ -4,7 +4,8 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import ZoomOut from 'lucide-react-native/icons/zoom-out'
 import type { ReactElement } from 'react'
 import { MAX_ZOOM } from '@/components/pdf'
-import { Button, IconButton, Inline, useSheets } from '@/components/ui'
+import { Button, IconButton, Inline, Stack, useSheets } from '@/components/ui'
+import { AddFindingButton } from '@/features/inspection'
 import { makeStyles, space } from '@/theme'
 import { JumpSheet } from './JumpSheet'
 
@@ -19,7 +20,14 @@ interface ReaderBarProps {
   onZoom(zoom: number): void
 }
 
-export function ReaderBar({ page, pageCount, zoom, onJump, onZoom }: ReaderBarProps): ReactElement {
+export function ReaderBar({
+  documentId,
+  page,
+  pageCount,
+  zoom,
+  onJump,
+  onZoom,
+}: ReaderBarProps): ReactElement {
   const styles = useStyles()
   const sheets = useSheets()
   return (
@@ -59,6 +67,11 @@ export function ReaderBar({ page, pageCount, zoom, onJump, onZoom }: ReaderBarPr
             onPress={() => onZoom(zoom + ZOOM_STEP)}
           />
         </Inline>
+      </Inline>
+      <Inline wrap style={styles.part}>
+        <Stack style={styles.part}>
+          <AddFindingButton documentId={documentId} page={page} />
+        </Stack>
       </Inline>
     </Inline>
   )

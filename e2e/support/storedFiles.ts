@@ -1,0 +1,23 @@
+import { createHash } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import type { Page } from '@playwright/test'
+import { button } from '../steps/app'
+
+export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex')
+
+/** The names in the local workspace's files folder. */
+export const storedFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory()
+    const names: string[] = []
+    for await (const name of (await root.getDirectoryHandle('files-local')).keys()) names.push(name)
+    return names.sort()
+  })
+
+/** Taps Share, and gives the name and hash of what comes out. */
+export async function shareOut(page: Page) {
+  const started = page.waitForEvent('download')
+  await button(page, 'Share').click()
+  const download = await started
+  return { name: download.suggestedFilename(), hash: sha256(readFileSync(await download.path())) }
+}
