@@ -1,22 +1,8 @@
 import { dealAction, type DealAction } from '../actions/dealAction'
 import { refuse } from '../actions/refusal'
 import { MAX_LINE_LENGTH, type Attachment } from '../records'
+import { attachmentSizeProblem } from './files'
 import { attachmentsOf, ownerFieldsOf, type AttachmentOwner } from './owner'
-
-const MAX_ATTACHMENT_MEGABYTES = 50
-
-/** Why a file of this size cannot be attached. Ask before reading it. */
-export function attachmentSizeProblem(name: string, byteSize: number): string | undefined {
-  if (byteSize === 0) return `"${name}" is empty.`
-  return byteSize > MAX_ATTACHMENT_MEGABYTES * 1024 * 1024
-    ? `"${name}" is too large. A file can be at most ${MAX_ATTACHMENT_MEGABYTES} MB.`
-    : undefined
-}
-
-/** The extension that a picked file is stored under. */
-export function attachmentExtension(fileName: string): string {
-  return /\.([a-z0-9]{1,8})$/.exec(fileName.trim().toLowerCase())?.[1] ?? 'bin'
-}
 
 function nextPhotoName(siblings: readonly Attachment[]): string {
   const numbers = siblings.map(({ name }) => Number(/^Photo (\d{1,6})$/.exec(name)?.[1] ?? 0))

@@ -24,10 +24,3 @@ export function attachmentsOf(
     )
     .sort((left, right) => left.createdAt.localeCompare(right.createdAt))
 }
-
-/** Photos are stored as upright JPEGs, whatever they were picked as. */
-export const PHOTO_EXTENSION = 'jpg'
-
-export function isPhoto({ fileKey }: Pick<Attachment, 'fileKey'>): boolean {
-  return fileKey.endsWith(`.${PHOTO_EXTENSION}`)
-}

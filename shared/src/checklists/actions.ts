@@ -9,9 +9,8 @@ const { shape } = checklistItemSchema
 
 export const checklistItemForm = z.object({
   text: typedText(shape.text, 'Say what needs checking.'),
-  documentId: shape.documentId,
 })
-type ItemDetails = z.output<typeof checklistItemForm>
+type ItemDetails = Pick<ChecklistItem, 'text' | 'documentId'>
 
 interface OnItem {
   itemId: string

@@ -1,5 +1,7 @@
 import {
   addAttachment,
+  attachmentExtension,
+  attachmentSizeProblem,
   PHOTO_EXTENSION,
   type AttachmentOwner,
   type InDeal,
@@ -7,6 +9,7 @@ import {
 import type { Photo } from '@/services/camera'
 import type { Bytes } from '@/services/files'
 import type { OpenWorkspace } from '@/services/openWorkspace'
+import type { PickedFile } from '@/services/picker'
 
 export type AttachTarget = InDeal<{ owner: AttachmentOwner }>
 
@@ -20,7 +23,7 @@ interface Content {
 export const attachPurpose = ({ key }: OpenWorkspace): string => `attachment/${key}`
 
 /** Stores one file with its row. Throws the refusal, where there is one. */
-export async function attach(
+async function attach(
   { files, store }: OpenWorkspace,
   target: AttachTarget,
   { name, extension, bytes }: Content,
@@ -32,7 +35,7 @@ export async function attach(
 }
 
 /** One that fails does not stop the rest. The first failure is thrown at the end. */
-export async function attachEach<Item>(
+async function attachEach<Item>(
   items: readonly Item[],
   attachOne: (item: Item) => Promise<void>,
 ): Promise<void> {
@@ -49,4 +52,25 @@ export function attachPhotos(
   return attachEach(photos, ({ bytes }) =>
     attach(open, target, { name: null, extension: PHOTO_EXTENSION, bytes }),
   )
+}
+
+export function attachFiles(
+  open: OpenWorkspace,
+  target: AttachTarget,
+  files: readonly PickedFile[],
+): Promise<void> {
+  return attachEach(files, async (file) => {
+    const { name, size } = file
+    try {
+      const problem = attachmentSizeProblem(name, size)
+      if (problem) throw new Error(problem)
+      await attach(open, target, {
+        name,
+        extension: attachmentExtension(name),
+        bytes: await file.read(),
+      })
+    } finally {
+      file.discard()
+    }
+  })
 }

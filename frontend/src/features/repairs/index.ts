@@ -1,1 +1,4 @@
+export * from './components/FindingRows'
+export * from './components/RepairStatusChip'
+export * from './components/RepairTotals'
 export * from './components/RepairsSection'

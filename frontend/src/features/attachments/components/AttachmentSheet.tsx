@@ -1,14 +1,17 @@
 import {
   attachmentsOf,
   formatInstant,
+  outgoingAttachment,
   removeAttachment,
   type Attachment,
   type AttachmentOwner,
 } from '@deal-workspace/shared'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash-2'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import {
   ConfirmSheet,
   IconButton,
@@ -16,9 +19,12 @@ import {
   Sheet,
   Text,
   useSheets,
-  useThisSheet,
+  messageOf,
+  showProblem,
 } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
+import { useOpenWorkspace } from '@/features/workspace'
+import { shareFile } from '@/services/sharing'
 import { FullView } from './FullView'
 
 function RemoveAttachmentSheet({ attachment }: { attachment: Attachment }): ReactElement {
@@ -40,18 +46,21 @@ interface AttachmentSheetProps {
 }
 
 /** The full view, which steps through the record's other attachments. */
-export function AttachmentSheet({ owner, firstId }: AttachmentSheetProps): ReactElement | null {
+export function AttachmentSheet({ owner, firstId }: AttachmentSheetProps): ReactElement {
   const deal = useDeal()
   const sheets = useSheets()
-  const { close } = useThisSheet()
+  const { files } = useOpenWorkspace()
   const [shownId, show] = useState<string | undefined>(firstId)
   const all = attachmentsOf(deal, owner)
   const place = all.findIndex(({ id }) => id === shownId)
   const attachment = all[place]
-  useEffect(() => {
-    if (!attachment) close()
-  }, [attachment, close])
-  if (!attachment) return null
+  if (!attachment) return <ClosesItself />
+
+  const share = (): Promise<void> =>
+    files
+      .read(attachment.fileKey)
+      .then((bytes) => shareFile({ bytes, ...outgoingAttachment(attachment) }))
+      .catch((error: unknown) => showProblem(`That could not be shared. ${messageOf(error)}`))
 
   const footer = (
     <Inline spread>
@@ -71,6 +80,7 @@ export function AttachmentSheet({ owner, firstId }: AttachmentSheetProps): React
         />
       </Inline>
       <Inline gap="xs">
+        <IconButton label={`Share ${attachment.name}`} icon={Share} onPress={share} />
         <IconButton
           edits
           label={`Remove ${attachment.name}`}

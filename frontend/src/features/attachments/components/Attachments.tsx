@@ -1,6 +1,7 @@
 import { attachmentsOf, type AttachmentOwner } from '@deal-workspace/shared'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
+import Paperclip from 'lucide-react-native/icons/paperclip'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Linking } from 'react-native'
 import {
@@ -55,7 +56,7 @@ export function Attachments({
   hint,
 }: AttachmentsProps): ReactElement {
   const isEmpty = attachmentsOf(useDeal(), owner).length === 0
-  const { fromCamera, fromPhotos, isBusy, problem } = useAttach(owner)
+  const { fromCamera, fromPhotos, fromFiles, isBusy, problem } = useAttach(owner)
   const { accent } = usePalette()
   const source = { edits: true, compact: true, grow: true, variant: 'outline' } as const
 
@@ -81,6 +82,7 @@ export function Attachments({
       <Inline wrap>
         <Button {...source} icon={Camera} label="Camera" onPress={fromCamera} />
         <Button {...source} icon={Images} label="Photos" onPress={fromPhotos} />
+        <Button {...source} icon={Paperclip} label="File" onPress={fromFiles} />
       </Inline>
     </Group>
   )

@@ -1,7 +1,8 @@
-import { isPhoto, type Attachment } from '@deal-workspace/shared'
+import { attachmentExtension, isPhoto, type Attachment } from '@deal-workspace/shared'
 import FileText from 'lucide-react-native/icons/file-text'
 import { useState, type ReactElement } from 'react'
-import { Image, useWindowDimensions } from 'react-native'
+import { Image, useWindowDimensions, View } from 'react-native'
+import { PdfView } from '@/components/pdf'
 import { EmptyState, Loaded } from '@/components/ui'
 import { useFileUri } from '../hooks/useFileUri'
 
@@ -12,23 +13,31 @@ export function FullView({ attachment }: { attachment: Attachment }): ReactEleme
   const query = useFileUri(attachment.fileKey)
   const height = useWindowDimensions().height * SHARE_OF_WINDOW
   const [hasFailed, setFailed] = useState(false)
-  if (hasFailed || !isPhoto(attachment)) {
+  const fail = (): void => setFailed(true)
+  const isPdf = attachmentExtension(attachment.fileKey) === 'pdf'
+  if (hasFailed || !(isPdf || isPhoto(attachment))) {
     return (
       <EmptyState icon={FileText} title="No preview" text="Share it to open it in another app." />
     )
   }
   return (
     <Loaded query={query}>
-      {(uri) => (
-        <Image
-          accessible
-          accessibilityLabel={attachment.name}
-          source={{ uri }}
-          resizeMode="contain"
-          onError={() => setFailed(true)}
-          style={{ height }}
-        />
-      )}
+      {(uri) =>
+        isPdf ? (
+          <View style={{ height }}>
+            <PdfView uri={uri} page={1} onFailed={fail} />
+          </View>
+        ) : (
+          <Image
+            accessible
+            accessibilityLabel={attachment.name}
+            source={{ uri }}
+            resizeMode="contain"
+            onError={fail}
+            style={{ height }}
+          />
+        )
+      }
     </Loaded>
   )
 }

@@ -3,11 +3,13 @@ import { useState } from 'react'
 import { useDealPlace } from '@/features/current-deal'
 import { useOpenWorkspace } from '@/features/workspace'
 import { pickPhotos, takePhoto } from '@/services/camera'
-import { attachPhotos, attachPurpose } from '../attach'
+import { pickFiles } from '@/services/picker'
+import { attachFiles, attachPhotos, attachPurpose } from '../attach'
 
 export interface Attaching {
   fromCamera(): Promise<void>
   fromPhotos(): Promise<void>
+  fromFiles(): Promise<void>
   isBusy: boolean
   /** Why the last try failed. */
   problem: unknown
@@ -32,5 +34,6 @@ export function useAttach(owner: AttachmentOwner): Attaching {
       if (photo) await attachPhotos(open, target, [photo])
     }),
     fromPhotos: tracked(async () => attachPhotos(open, target, await pickPhotos(errand))),
+    fromFiles: tracked(async () => attachFiles(open, target, await pickFiles({ multiple: true }))),
   }
 }

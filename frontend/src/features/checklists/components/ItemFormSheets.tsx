@@ -1,0 +1,59 @@
+import {
+  addChecklistItem,
+  checklistItemForm,
+  editChecklistItem,
+  type Checklist,
+  type ChecklistItem,
+} from '@deal-workspace/shared'
+import type { ReactElement } from 'react'
+import { FormSheet, FormText } from '@/components/form'
+import { showDone, useThisSheet } from '@/components/ui'
+import { useDealPlace } from '@/features/current-deal'
+import { useActionForm } from '@/features/workspace'
+
+export function NewItemSheet({ kind }: { kind: Checklist }): ReactElement {
+  const { transactionId } = useDealPlace()
+  const { close } = useThisSheet()
+  const form = useActionForm({
+    schema: checklistItemForm,
+    values: { text: '' },
+    save: ({ text }, write) => write(addChecklistItem, { transactionId, kind, text }),
+    onSaved() {
+      close()
+      showDone('Added to the end of the list')
+    },
+  })
+  return (
+    <FormSheet form={form} title={`New ${kind} item`} saveLabel="Save item">
+      <FormText
+        autoFocus
+        control={form.control}
+        name="text"
+        label="What to check"
+        onSubmitEditing={form.submit}
+      />
+    </FormSheet>
+  )
+}
+
+export function EditItemSheet({ item }: { item: ChecklistItem }): ReactElement {
+  const { id: itemId, transactionId } = item
+  const { close } = useThisSheet()
+  const form = useActionForm({
+    schema: checklistItemForm,
+    values: { text: item.text },
+    save: ({ text }, write) => write(editChecklistItem, { transactionId, itemId, text }),
+    onSaved: close,
+  })
+  return (
+    <FormSheet form={form} title="Edit item" saveLabel="Save item">
+      <FormText
+        autoFocus
+        control={form.control}
+        name="text"
+        label="What to check"
+        onSubmitEditing={form.submit}
+      />
+    </FormSheet>
+  )
+}

@@ -1,0 +1,22 @@
+import {
+  bidOfRepair,
+  formatDate,
+  repairEndDate,
+  wordingOf,
+  type Deal,
+  type Repair,
+} from '@deal-workspace/shared'
+
+export function whoRepairs(deal: Deal, repair: Repair): string {
+  const bid = bidOfRepair(deal, repair)
+  return bid ? wordingOf(deal).nameOf('person', bid.contractorId) : 'Arranged by the seller'
+}
+
+/** "Apr 9", or "Apr 9 – Apr 11" for a bid of three days. */
+export function workDays(deal: Deal, repair: Repair): string | null {
+  const end = repairEndDate(deal, repair)
+  if (!repair.scheduledDate || !end) return null
+  return [...new Set([repair.scheduledDate, end])]
+    .map((date) => formatDate(date, 'short'))
+    .join(' – ')
+}
