@@ -1,13 +1,6 @@
-import { dirname, join, relative } from 'node:path'
 import type { ExpoConfig } from 'expo/config'
 
 const canvas = '#000000'
-
-/** Notifee ships its core as a local Maven repository, which Gradle finds from `android/app`. */
-const notifeeRepository = relative(
-  join(__dirname, 'android/app'),
-  join(dirname(require.resolve('@notifee/react-native/package.json')), 'android/libs'),
-)
 
 const config: ExpoConfig = {
   name: 'Deal Workspace',
@@ -62,7 +55,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepository] } }],
+    './plugins/withNotifee',
     './plugins/withFolding',
     './plugins/withAndroidResources',
   ],
