@@ -1,3 +1,4 @@
+export * from './anotherDeal'
 export * from './attention'
 export * from './concern'
 export * from './dealCard'

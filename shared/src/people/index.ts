@@ -1,1 +1,3 @@
+export * from './participants'
 export * from './personActions'
+export * from './personDeals'

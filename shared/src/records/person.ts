@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { phoneParts } from '../values'
 import { lineField, recordFields } from './fields'
 import { asLabel, keysOf, type RecordKind } from './kind'
 
@@ -23,7 +24,16 @@ export const personSchema = z.object({
   email: lineField
     .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address, such as dana@example.com.')
     .nullable(),
-  phone: lineField.regex(/^(\D*\d){7}/, 'A phone number has at least 7 digits.').nullable(),
+  phone: lineField
+    .refine(
+      (phone) => phoneParts(phone).digits.length >= 7,
+      'A phone number has at least 7 digits.',
+    )
+    .refine(
+      (phone) => phoneParts(phone).digits.length <= 15,
+      'Enter one phone number, of at most 15 digits.',
+    )
+    .nullable(),
 })
 export type Person = z.infer<typeof personSchema>
 

@@ -1,3 +1,4 @@
+export * from './contact'
 export * from './countries'
 export * from './dates'
 export * from './ids'

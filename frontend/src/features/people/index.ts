@@ -1,3 +1,6 @@
 export * from './components/FormPerson'
+export * from './components/ParticipantsGroup'
 export * from './components/PeopleScreen'
+export * from './components/PersonCard'
 export * from './components/PersonPickerSheet'
+export * from './components/PersonScreen'

@@ -17,7 +17,11 @@ export const dealTables: string[] = [
     'email TEXT',
     'phone TEXT',
     'searchText TEXT NOT NULL',
+    'emailKey TEXT',
+    'phoneKey TEXT',
   ]),
+  index('person', 'emailKey'),
+  index('person', 'phoneKey'),
   index('person', 'searchText'),
   index('person', 'role', 'searchText'),
   ...recordTable('property', {}, [

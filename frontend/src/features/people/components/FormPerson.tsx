@@ -1,11 +1,15 @@
-import type { PersonRole } from '@deal-workspace/shared'
+import type { Person, PersonRole } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import type { FormFieldProps } from '@/components/form'
 import { PickerField, useSheets } from '@/components/ui'
-import { findPerson } from '@/database'
-import { useRead } from '@/features/workspace'
+import { usePerson } from '../hooks/usePerson'
 import { PersonPickerSheet } from './PersonPickerSheet'
+
+interface FormPersonProps<Typed extends FieldValues, Values> extends FormFieldProps<Typed, Values> {
+  role: PersonRole
+  onPick?(person: Person): void
+}
 
 /** A form field whose value is a person's id, or null. */
 export function FormPerson<Typed extends FieldValues, Values>({
@@ -14,14 +18,15 @@ export function FormPerson<Typed extends FieldValues, Values>({
   label,
   hint,
   role,
-}: FormFieldProps<Typed, Values> & { role: PersonRole }): ReactElement {
+  onPick,
+}: FormPersonProps<Typed, Values>): ReactElement {
   const { field, fieldState } = useController({ control, name })
-  const personId = field.value as string | null
   const sheets = useSheets()
-  const { data: person } = useRead(
-    { key: ['person', personId], reads: ['person'] },
-    async ({ db }) => (personId ? findPerson(db, personId) : null),
-  )
+  const { data: person } = usePerson(field.value as string | null)
+  function pick(picked: Person): void {
+    field.onChange(picked.id)
+    onPick?.(picked)
+  }
   return (
     <PickerField
       label={label}
@@ -31,11 +36,7 @@ export function FormPerson<Typed extends FieldValues, Values>({
       placeholder="Choose or add a person"
       onPress={() =>
         sheets.open(
-          <PersonPickerSheet
-            title={`Choose ${label.toLowerCase()}`}
-            role={role}
-            onPick={({ id }) => field.onChange(id)}
-          />,
+          <PersonPickerSheet title={`Choose ${label.toLowerCase()}`} role={role} onPick={pick} />,
         )
       }
       onClear={() => field.onChange(null)}

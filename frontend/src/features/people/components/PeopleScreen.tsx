@@ -1,10 +1,132 @@
-import type { ReactElement } from 'react'
-import { Screen, ScreenHeader } from '@/components/ui'
+import { personRoleLabels, type Person, type PersonRole } from '@deal-workspace/shared'
+import { router } from 'expo-router'
+import SearchX from 'lucide-react-native/icons/search-x'
+import UserPlus from 'lucide-react-native/icons/user-plus'
+import Users from 'lucide-react-native/icons/users'
+import { useState, type ReactElement } from 'react'
+import { routes } from '@/components/navigation'
+import {
+  Button,
+  Choices,
+  choicesFrom,
+  EmptyState,
+  Fab,
+  ListPage,
+  Loaded,
+  Page,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Stack,
+  useSheets,
+} from '@/components/ui'
+import { listPeople, listRolesInUse, type PeopleFilter } from '@/database'
+import { useGrowingList, useRead } from '@/features/workspace'
+import { space } from '@/theme'
+import { CallButton, PersonRow } from './PersonRow'
+import { NewPersonSheet } from './PersonSheets'
+
+const everyone: PeopleFilter = { search: '', role: null }
+
+const showPerson = ({ id }: Person): void => router.navigate(routes.person(id))
+
+function Directory({ roles }: { roles: readonly PersonRole[] }): ReactElement {
+  const [filter, setFilter] = useState(everyone)
+  const sheets = useSheets()
+  const { query, showMore } = useGrowingList(
+    { key: ['people', filter], reads: ['person'] },
+    ({ db }, limit) => listPeople(db, filter, limit),
+  )
+  const roleChoices = choicesFrom(personRoleLabels).filter(
+    ({ value }) => roles.includes(value) || value === filter.role,
+  )
+
+  return (
+    <>
+      <Stack gap="xs" style={{ paddingHorizontal: space.md }}>
+        <SearchField
+          label="Search people"
+          value={filter.search}
+          onChange={(search) => setFilter({ ...filter, search })}
+        />
+        <Choices<PersonRole | null>
+          scrolls
+          label="Role"
+          choices={[{ value: null, label: 'All' }, ...roleChoices]}
+          value={filter.role}
+          onChange={(role) => setFilter({ ...filter, role })}
+        />
+      </Stack>
+      <Loaded query={query}>
+        {(people) => (
+          <ListPage
+            data={people}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <RowCard>
+                <PersonRow person={item} onPress={() => showPerson(item)}>
+                  <CallButton person={item} />
+                </PersonRow>
+              </RowCard>
+            )}
+            onEndReached={showMore}
+            ListEmptyComponent={
+              <EmptyState
+                icon={SearchX}
+                title="Nobody matches"
+                text="Try a name, company, email or phone number."
+              >
+                <Button
+                  variant="outline"
+                  label="Show everyone"
+                  onPress={() => setFilter(everyone)}
+                />
+              </EmptyState>
+            }
+          />
+        )}
+      </Loaded>
+      <Fab
+        edits
+        label="Add person"
+        icon={UserPlus}
+        onPress={() =>
+          sheets.open(<NewPersonSheet role={filter.role ?? 'buyer'} onDone={showPerson} />)
+        }
+      />
+    </>
+  )
+}
+
+function NoPeopleYet(): ReactElement {
+  const sheets = useSheets()
+  return (
+    <Page>
+      <EmptyState
+        icon={Users}
+        title="No people yet"
+        text="Add clients, lenders and contractors once, then pick them in any deal."
+      >
+        <Button
+          edits
+          label="Add person"
+          icon={UserPlus}
+          onPress={() => sheets.open(<NewPersonSheet role="buyer" onDone={showPerson} />)}
+        />
+      </EmptyState>
+    </Page>
+  )
+}
 
 export function PeopleScreen(): ReactElement {
+  const query = useRead({ key: ['personRoles'], reads: ['person'] }, ({ db }) => listRolesInUse(db))
   return (
     <Screen inTabs>
       <ScreenHeader title="People" />
+      <Loaded query={query}>
+        {(roles) => (roles.length === 0 ? <NoPeopleYet /> : <Directory roles={roles} />)}
+      </Loaded>
     </Screen>
   )
 }

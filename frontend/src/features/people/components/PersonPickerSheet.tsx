@@ -1,10 +1,10 @@
-import { personRoleLabels, type Person, type PersonRole } from '@deal-workspace/shared'
+import type { Person, PersonRole } from '@deal-workspace/shared'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState, type ReactElement } from 'react'
 import {
   Button,
+  Group,
   Loaded,
-  Row,
   RowCard,
   SearchField,
   Sheet,
@@ -12,11 +12,9 @@ import {
   useSheets,
   useThisSheet,
 } from '@/components/ui'
-import { listPeople } from '@/database'
-import { useRead } from '@/features/workspace'
-import { PersonSheet } from './PersonSheet'
-
-const MOST_SHOWN = 20
+import { usePersonChoices } from '../hooks/usePersonChoices'
+import { PersonRow } from './PersonRow'
+import { NewPersonSheet } from './PersonSheets'
 
 interface PersonPickerSheetProps {
   title: string
@@ -30,10 +28,7 @@ export function PersonPickerSheet({ title, role, onPick }: PersonPickerSheetProp
   const [search, setSearch] = useState('')
   const sheets = useSheets()
   const { close } = useThisSheet()
-  const query = useRead(
-    { key: ['personChoices', search], reads: ['person'], keepsPrevious: true },
-    ({ db }) => listPeople(db, search, MOST_SHOWN),
-  )
+  const query = usePersonChoices(role, search)
   function pick(person: Person): void {
     close()
     onPick(person)
@@ -45,31 +40,38 @@ export function PersonPickerSheet({ title, role, onPick }: PersonPickerSheetProp
       title={title}
       footer={
         <Button
+          edits
           variant="outline"
           icon={UserPlus}
           label="New person"
-          onPress={() => sheets.open(<PersonSheet name={search} role={role} onSaved={pick} />)}
+          onPress={() => sheets.open(<NewPersonSheet search={search} role={role} onDone={pick} />)}
         />
       }
     >
       <SearchField label="Search people" value={search} onChange={setSearch} />
       <Loaded query={query}>
-        {(people) =>
-          people.length === 0 ? (
-            <Text variant="small">Nobody found. Add them as a new person.</Text>
-          ) : (
-            <RowCard>
-              {people.map((person) => (
-                <Row
-                  key={person.id}
-                  title={person.name}
-                  subtitle={personRoleLabels[person.role]}
-                  onPress={() => pick(person)}
-                />
-              ))}
-            </RowCard>
-          )
-        }
+        {({ groups, hasMore }) => (
+          <>
+            {groups.map(({ title: groupTitle, choices }) => (
+              <Group key={groupTitle} title={groupTitle}>
+                <RowCard>
+                  {choices.map(({ person, part }) => (
+                    <PersonRow
+                      key={person.id}
+                      person={person}
+                      part={part}
+                      onPress={() => pick(person)}
+                    />
+                  ))}
+                </RowCard>
+              </Group>
+            ))}
+            {groups.length === 0 && (
+              <Text variant="small">Nobody found. Add them as a new person.</Text>
+            )}
+            {hasMore && <Text variant="small">Search to find anyone else.</Text>}
+          </>
+        )}
       </Loaded>
     </Sheet>
   )

@@ -1,0 +1,54 @@
+import { dealCardSources, formatMoney, sideLabels } from '@deal-workspace/shared'
+import { router } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import { routes } from '@/components/navigation'
+import { Button, Group, Row, RowCard, Text, useSheets } from '@/components/ui'
+import { listPropertyDeals } from '@/database/queries/propertyDeals'
+import { useDeal } from '@/features/current-deal'
+import { StageChip } from '@/features/stages'
+import { useRead } from '@/features/workspace'
+import { AnotherDealSheet } from './AnotherDealSheet'
+
+export function OtherDealsGroup(): ReactElement {
+  const { property, transaction, workspace } = useDeal()
+  const sheets = useSheets()
+  const { data: cards } = useRead(
+    { key: ['propertyDeals', property.id], reads: dealCardSources },
+    ({ db }) => listPropertyDeals(db, property.id),
+  )
+  const others = cards?.filter(({ transactionId }) => transactionId !== transaction.id) ?? []
+
+  return (
+    <Group
+      title="Other deals here"
+      aside={
+        <Button
+          edits
+          compact
+          variant="text"
+          icon={Plus}
+          label="Add another"
+          spokenLabel="Add another deal"
+          onPress={() => sheets.open(<AnotherDealSheet />)}
+        />
+      }
+    >
+      {others.length === 0 ? (
+        <Text variant="small">Add one for a backup offer, or a new buyer on this property.</Text>
+      ) : (
+        <RowCard>
+          {others.map(({ transactionId, clientName, side, priceCents, stage }) => (
+            <Row
+              key={transactionId}
+              title={clientName ?? `${sideLabels[side]} side`}
+              subtitle={priceCents ? formatMoney(priceCents, workspace.country) : 'No price yet'}
+              badge={<StageChip stage={stage} />}
+              onPress={() => router.push(routes.deal(transactionId))}
+            />
+          ))}
+        </RowCard>
+      )}
+    </Group>
+  )
+}
