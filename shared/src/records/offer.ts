@@ -5,6 +5,7 @@ import { agreedTermsSchema } from './terms'
 import { sideLabels } from './transaction'
 
 export const offerKindLabels = { offer: 'Offer', counter: 'Counter', amendment: 'Amendment' }
+export type OfferKind = keyof typeof offerKindLabels
 export const offerStatusLabels = {
   proposed: 'Proposed',
   accepted: 'Accepted',
@@ -21,6 +22,8 @@ export const offerSchema = z.object({
   proposed: agreedTermsSchema.partial(),
   /** The values that those terms had before it. */
   replaced: agreedTermsSchema.partial(),
+  /** How much of the inspection credits it adds to the concessions. Null on any other offer. */
+  creditsCents: z.int().nullable(),
   expiresOn: dateField.nullable(),
   documentId: idField.nullable(),
   notes: notesField.nullable(),
@@ -37,10 +40,11 @@ export const offerKind: RecordKind<Offer> = {
   links: { documentId: { to: 'document', onDelete: 'clear' } },
   fields: {
     kind: null,
-    madeBy: null,
+    madeBy: ['Made by', asLabel(sideLabels)],
     status: ['Status', asLabel(offerStatusLabels)],
     proposed: null,
     replaced: null,
+    creditsCents: null,
     expiresOn: ['Expires', asDate],
     documentId: 'Document',
     notes: 'Notes',

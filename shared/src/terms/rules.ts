@@ -13,7 +13,7 @@ export function checkTerms({
   if (financingType === 'cash' && loanAmountCents) {
     refuse('A cash deal has no loan. Change the financing first.', 'loanAmountCents')
   }
-  if (priceCents && loanAmountCents && loanAmountCents > priceCents) {
+  if (priceCents !== null && loanAmountCents && loanAmountCents > priceCents) {
     refuse('The loan is more than the price. Enter it without financed fees.', 'loanAmountCents')
   }
   if (acceptanceDate && closingDate && closingDate < acceptanceDate) {

@@ -22,6 +22,7 @@ export const termsTables: string[] = [
     'status TEXT NOT NULL',
     'proposed TEXT NOT NULL',
     'replaced TEXT NOT NULL',
+    'creditsCents INTEGER',
     'expiresOn TEXT',
     'notes TEXT',
     'createdAt TEXT NOT NULL',
