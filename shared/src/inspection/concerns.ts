@@ -2,6 +2,7 @@ import type { Concern, ConcernFinder } from '../deals/concern'
 import type { Deal } from '../records'
 import { hasReached } from '../stages/order'
 import { chainOf } from './chain'
+import { creditStanding } from './credits'
 import { phaseOf, type RequestPhase } from './progress'
 
 /** One record is named and opens. Several are counted, and open their section. */
@@ -39,6 +40,13 @@ function findingConcerns(deal: Deal): Concern[] {
   ]
 }
 
+function creditConcerns(deal: Deal): Concern[] {
+  const { state } = creditStanding(deal)
+  if (state === 'counted' || state === 'proposed') return []
+  const text = 'Seller concessions do not match the agreed credits'
+  return [{ text, section: 'inspection', level: 'warning', dueBy: 'closing' }]
+}
+
 const requestWording: [RequestPhase, string, Concern['level']][] = [
   ['overdue', 'replies are overdue', 'warning'],
   ['unsent', 'not sent to contractors', 'warning'],
@@ -62,6 +70,7 @@ export const inspectionConcerns: ConcernFinder = (deal, now) => {
   )
   return [
     ...findingConcerns(deal),
+    ...creditConcerns(deal),
     ...requestWording.flatMap(([phase, text, level]) =>
       fold(
         live.filter((request) => phaseOf(deal, request, now.date) === phase),

@@ -29,6 +29,8 @@ export function deletionReach(deal: Deal, type: RecordType, id: string): Deletio
   const { nameOf } = wordingOf(deal)
   const reach: DeletionReach = { holders: [], followers: [] }
   for (const { link, record } of dependentsOf(deal.records, type, id)) {
+    // An invitation is part of its request. Listed, it would read as deleting the person.
+    if (link.from === 'bidInvitation') continue
     const { noun, section } = recordKinds[link.from] as RecordKind<AnyRecord>
     const named = {
       id: record.id,

@@ -1,6 +1,7 @@
 import { refuse } from '../actions/refusal'
 import type { DealRules } from '../actions/types'
 import { bidsOn } from './comparison'
+import { creditOffers } from './credits'
 
 export const inspectionRules: DealRules = {
   check(deal) {
@@ -8,6 +9,13 @@ export const inspectionRules: DealRules = {
       if (outcome === 'credit' ? !creditCents : creditCents !== null)
         refuse('A credit needs an amount above 0.', 'creditCents')
     }
+    // Reopening an earlier one would count its credits twice.
+    if (
+      creditOffers(deal)
+        .slice(0, -1)
+        .some(({ status }) => status === 'proposed')
+    )
+      refuse('A later amendment has replaced this one for the inspection credits.')
     for (const request of deal.bidRequests) {
       const bids = bidsOn(deal, request.id)
       if (bids.filter(({ status }) => status === 'approved').length > 1)

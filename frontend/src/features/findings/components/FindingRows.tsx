@@ -33,8 +33,13 @@ export function FoldedRows({ findings, children }: FoldedRowsProps): ReactElemen
   )
 }
 
-/** Each row opens its finding. */
-export function FindingRows({ findings }: { findings: readonly Finding[] }): ReactElement {
+interface FindingRowsProps {
+  findings: readonly Finding[]
+  /** Without it, a row opens its finding in the Inspection section. */
+  onOpen?(findingId: string): void
+}
+
+export function FindingRows({ findings, onOpen }: FindingRowsProps): ReactElement {
   const { openRecord } = useDealLinks()
   return (
     <FoldedRows findings={findings}>
@@ -44,7 +49,7 @@ export function FindingRows({ findings }: { findings: readonly Finding[] }): Rea
           title={finding.title}
           subtitle={placeOf(finding)}
           badge={<SeverityChip severity={finding.severity} />}
-          onPress={() => openRecord('inspection', finding.id)}
+          onPress={() => (onOpen ? onOpen(finding.id) : openRecord('inspection', finding.id))}
         />
       )}
     </FoldedRows>

@@ -43,6 +43,7 @@ export function FindingCard({ finding, selection }: FindingCardProps): ReactElem
   const { id, title, page } = finding
   const source = deal.documents.find((document) => document.id === finding.documentId)
   const link = chainOf(deal, id).at(-1)
+  const linkSaysOutcome = link && !selection.isOn && finding.outcome === 'repair_requested'
   const toggle = (): void => selection.toggle(id)
 
   return (
@@ -71,7 +72,7 @@ export function FindingCard({ finding, selection }: FindingCardProps): ReactElem
         <Inline wrap style={styles.facts}>
           <SeverityChip severity={finding.severity} />
           <Text variant="small">
-            {[finding.location, outcomeInWords(finding, deal.workspace.country)]
+            {[finding.location, !linkSaysOutcome && outcomeInWords(finding, deal.workspace.country)]
               .filter(Boolean)
               .join(' · ')}
           </Text>

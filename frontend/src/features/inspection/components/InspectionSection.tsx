@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react'
 import { Button, EmptyState, Fab, ListPage, Page, Stack, useSheets } from '@/components/ui'
 import { OnFocusedRecord, sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
 import { useSelection } from '../hooks/useSelection'
+import { CreditsCard } from './CreditsCard'
 import { FindingCard } from './FindingCard'
 import { FindingFilters } from './FindingFilters'
 import { FindingSheet } from './FindingSheet'
@@ -25,6 +26,7 @@ function NoFindings({ onAdd }: { onAdd(): void }): ReactElement {
   const { openDocument, openRecord } = useDealLinks()
   return (
     <Page>
+      <CreditsCard />
       <EmptyState
         icon={icon}
         title="No findings yet"
@@ -55,6 +57,7 @@ function FindingList({ onAdd }: { onAdd(): void }): ReactElement {
         ListHeaderComponentStyle={null}
         ListHeaderComponent={
           <Stack gap="sm">
+            <CreditsCard />
             <FindingFilters filter={filter} onChange={setFilter}>
               {!selection.isOn && (
                 <Button

@@ -12,10 +12,12 @@ type Afterwards = 'close' | 'another' | 'photos'
 
 interface NewFindingFormProps {
   start: TypedFinding
+  /** The title of the finding that was saved just before. */
+  lastSaved?: string
   onAnother(saved: TypedFinding): void
 }
 
-function NewFindingForm({ start, onAnother }: NewFindingFormProps): ReactElement {
+function NewFindingForm({ start, lastSaved, onAnother }: NewFindingFormProps): ReactElement {
   const { transactionId } = useDealPlace()
   const sheets = useSheets()
   const { close } = useThisSheet()
@@ -25,8 +27,8 @@ function NewFindingForm({ start, onAnother }: NewFindingFormProps): ReactElement
     values: start,
     save: (values, write) => write(addFinding, { ...values, transactionId }),
     onSaved(findingId: string): void {
-      if (afterwards.current === 'another') onAnother(form.getValues())
-      else close()
+      if (afterwards.current === 'another') return onAnother(form.getValues())
+      close()
       if (afterwards.current === 'photos') sheets.open(<FindingSheet findingId={findingId} />)
       else showDone('Finding saved')
     },
@@ -41,6 +43,7 @@ function NewFindingForm({ start, onAnother }: NewFindingFormProps): ReactElement
       tall
       form={{ ...form, submit: () => saveThen('close') }}
       title="New finding"
+      subtitle={lastSaved && `Saved: ${lastSaved}`}
       secondary={
         <Button
           edits
@@ -70,16 +73,15 @@ interface NewFindingSheetProps {
 
 /** "Save and add another" starts a fresh form at the same place in the report and the house. */
 export function NewFindingSheet({ documentId, page }: NewFindingSheetProps): ReactElement {
-  const blank = { title: '', severity: 'minor', notes: '' } as const
-  const [{ round, start }, setNext] = useState<{ round: number; start: TypedFinding }>({
-    round: 0,
-    start: { ...blank, location: '', documentId, page: String(page ?? '') },
-  })
+  const [saved, setSaved] = useState<TypedFinding[]>([])
+  const last = saved.at(-1)
+  const place = last ?? { location: '', documentId, page: String(page ?? '') }
   return (
     <NewFindingForm
-      key={round}
-      start={start}
-      onAnother={(saved) => setNext({ round: round + 1, start: { ...saved, ...blank } })}
+      key={saved.length}
+      start={{ ...place, title: '', severity: 'minor', notes: '' }}
+      lastSaved={last?.title}
+      onAnother={(finding) => setSaved([...saved, finding])}
     />
   )
 }

@@ -30,7 +30,7 @@ export function ProfileSheet({ saveLabel, onSaved }: ProfileSheetProps): ReactEl
       <FormSheet
         form={{ ...form, submit: () => submit() }}
         title="Your name and contact"
-        subtitle="Contractors reply to these. Activity shows your name."
+        subtitle="Printed on your bid requests"
         saveLabel={saveLabel}
       >
         <FormText
