@@ -3,7 +3,7 @@ import type { Action } from '../actions/types'
 import { addProperty } from '../deals'
 import { addDocument } from '../documents'
 import { addFinding, recordBid, requestBids } from '../inspection'
-import { addPerson } from '../people'
+import { addParticipant, addPerson } from '../people'
 import type { DealDocument, PersonRole } from '../records'
 import { addRepair, editRepair } from '../repairs'
 import { advanceStage } from '../stages'
@@ -49,6 +49,8 @@ function goUnderContract(draft: Draft): string {
       financingDays: 21,
     },
   })
+  const personId = meet(draft, 'Priya Shah', 'lender', 'Hill Country Home Loans', '17')
+  addParticipant.apply(draft, { transactionId, personId, role: 'lender' })
   advanceStage.apply(draft, { transactionId, stage: 'inspection' })
   return transactionId
 }

@@ -2,6 +2,10 @@ import { needsAttention } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { Group, Notice, Page } from '@/components/ui'
 import { ConcernRows, useDeal } from '@/features/current-deal'
+import { NextDeadlines } from '@/features/deadlines'
+import { OtherDealsGroup } from '@/features/other-deals'
+import { ParticipantsGroup } from '@/features/people'
+import { RepairTotals } from '@/features/repairs'
 import { useNow } from '@/features/workspace'
 import { DealSummaryCard } from './DealSummaryCard'
 
@@ -18,6 +22,10 @@ export function OverviewSection(): ReactElement {
           <ConcernRows concerns={concerns} />
         </Group>
       )}
+      <NextDeadlines limit={3} />
+      <RepairTotals />
+      <ParticipantsGroup />
+      <OtherDealsGroup />
     </Page>
   )
 }
