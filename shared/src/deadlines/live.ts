@@ -2,7 +2,7 @@ import type { Deadline, Deal, Stage } from '../records'
 import type { DateString, WallClock } from '../values'
 
 export type DatedDeadline = Deadline & { dueDate: DateString }
-type Due = Pick<DatedDeadline, 'dueDate' | 'cutoffTime'>
+export type Due = Pick<DatedDeadline, 'dueDate' | 'cutoffTime'>
 
 /** Whether a date still matters: never in a cancelled deal, and in a closed one only after closing. */
 export function stillMatters(

@@ -29,7 +29,9 @@ export const deadlineSchema = z.object({
   source: lineField.nullable(),
   /** Null while the date that it counts from is blank. */
   dueDate: dateField.nullable(),
-  /** Null for a fixed date. */
+  /** The date was typed, so nothing moves it. Any count below is kept for going back to. */
+  isFixed: z.boolean(),
+  /** Null where there is nothing to count from. */
   anchor: z.enum(keysOf(anchorLabels)).nullable(),
   /** Negative for "before". */
   offsetDays: z.int().min(-365, 'Enter 0 to 365 days.').max(365, 'Enter 0 to 365 days.').nullable(),
@@ -55,6 +57,7 @@ export const deadlineKind: RecordKind<Deadline> = {
     title: 'Title',
     source: null,
     dueDate: ['Due', asDate],
+    isFixed: ['Date', (isFixed) => (isFixed ? 'Fixed' : 'Counted')],
     anchor: ['Counts from', asLabel(anchorLabels)],
     offsetDays: [
       'Period',

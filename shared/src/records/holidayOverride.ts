@@ -1,14 +1,16 @@
 import { z } from 'zod'
-import { formatDate } from '../values'
+import { countries, countryNames, formatDate } from '../values'
 import { dateField, lineField, recordFields } from './fields'
-import { asDate, type RecordKind } from './kind'
+import { asDate, asLabel, type RecordKind } from './kind'
 
-/** A holiday that the workspace added or, with `observed` off, one that it took out of the table. */
+/** A holiday that the workspace added or, with `isHoliday` off, one that it took out of the table. */
 export const holidayOverrideSchema = z.object({
   ...recordFields,
+  /** Removing Columbus Day must not remove Canada's Thanksgiving, which shares its date. */
+  country: z.enum(countries),
   date: dateField,
   name: lineField,
-  observed: z.boolean(),
+  isHoliday: z.boolean(),
 })
 export type HolidayOverride = z.infer<typeof holidayOverrideSchema>
 
@@ -18,5 +20,10 @@ export const holidayOverrideKind: RecordKind<HolidayOverride> = {
   plural: 'holiday changes',
   section: 'deadlines',
   label: (holiday) => `${holiday.name}, ${formatDate(holiday.date)}`,
-  fields: { date: ['Date', asDate], name: 'Name', observed: 'Counts as a holiday' },
+  fields: {
+    country: ['Country', asLabel(countryNames)],
+    date: ['Date', asDate],
+    name: 'Name',
+    isHoliday: 'Counts as a holiday',
+  },
 }

@@ -1,2 +1,4 @@
 export * from './actions'
 export * from './disclaimer'
+export * from './regionActions'
+export * from './timeZones'

@@ -1,1 +1,5 @@
 export * from './components/DeadlinesSection'
+export * from './components/DayOffChips'
+export * from './components/NextDeadlines'
+export * from './components/ReminderOffsetSheet'
+export * from './hooks/useConfirmDateMoves'

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import House from 'lucide-react-native/icons/house'
 import Settings from 'lucide-react-native/icons/settings'
 import Users from 'lucide-react-native/icons/users'
@@ -11,6 +12,7 @@ import { makeStyles, size, space } from '@/theme'
 
 const tabs = [
   { route: 'index', label: 'Deals', icon: House },
+  { route: 'due-soon', label: 'Due soon', icon: CalendarClock },
   { route: 'people', label: 'People', icon: Users },
   { route: 'settings', label: 'Settings', icon: Settings },
 ]

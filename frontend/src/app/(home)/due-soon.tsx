@@ -1,0 +1,1 @@
+export { DueSoonScreen as default } from '@/features/due-soon'

@@ -1,0 +1,25 @@
+import type { Deadline, Standing, WallClock } from '@deal-workspace/shared'
+import type { ReactElement } from 'react'
+import { DueChip } from '@/components/DueChip'
+import { Chip, Inline } from '@/components/ui'
+import { space } from '@/theme'
+import { DayOffChips } from './DayOffChips'
+
+interface DeadlineChipsProps {
+  deadline: Deadline
+  standing: Standing
+  now: WallClock
+}
+
+export function DeadlineChips({ deadline, standing, now }: DeadlineChipsProps): ReactElement {
+  const { dueDate, cutoffTime } = deadline
+  const isLive = standing === 'missed' || standing === 'upcoming'
+  return (
+    <Inline wrap gap="xs" style={{ paddingVertical: space.xs }}>
+      {standing === 'done' && <Chip tone="good" label="Done" />}
+      {standing === 'waived' && <Chip label="Waived" />}
+      {dueDate && isLive && <DueChip dueDate={dueDate} cutoffTime={cutoffTime} now={now} />}
+      {dueDate && <DayOffChips date={dueDate} />}
+    </Inline>
+  )
+}

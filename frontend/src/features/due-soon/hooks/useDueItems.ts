@@ -1,0 +1,49 @@
+import { compareDue, setDeadlineStatus } from '@deal-workspace/shared'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useState } from 'react'
+import { listDueDeadlines, type DueDeadline } from '@/database/queries/dueDeadlines'
+import { useAction, useGrowingList } from '@/features/workspace'
+
+export interface DueItem extends DueDeadline {
+  section: 'deadlines' | 'repairs'
+  isDone?: boolean
+}
+
+interface DueItems {
+  query: Pick<UseQueryResult, 'error' | 'refetch'> & { data: DueItem[] | undefined }
+  showMore(): void
+  setDone(item: DueItem, isDone: boolean): Promise<void>
+}
+
+function inListOrder(left: DueItem, right: DueItem): number {
+  return (
+    compareDue(left, right) ||
+    left.address.localeCompare(right.address) ||
+    left.title.localeCompare(right.title)
+  )
+}
+
+/** A ticked deadline keeps its place until the tab is left, so that a slip can be unticked. */
+export function useDueItems(): DueItems {
+  const [ticked, setTicked] = useState<DueItem[]>([])
+  useFocusEffect(useCallback(() => () => setTicked([]), []))
+  const setStatus = useAction(setDeadlineStatus)
+  const { query, showMore } = useGrowingList(
+    { key: ['dueSoon'], reads: ['deadline', 'transaction', 'terms', 'property', 'repair'] },
+    async ({ db }, limit): Promise<DueItem[]> =>
+      (await listDueDeadlines(db, limit)).map((item) => ({ ...item, section: 'deadlines' })),
+  )
+
+  async function setDone(item: DueItem, isDone: boolean): Promise<void> {
+    const { id: deadlineId, transactionId } = item
+    setTicked((items) => [...items.filter(({ id }) => id !== deadlineId), item])
+    const { ok } = await setStatus({ transactionId, deadlineId, status: isDone ? 'done' : 'open' })
+    if (ok !== isDone) setTicked((items) => items.filter(({ id }) => id !== deadlineId))
+  }
+
+  const openIds = new Set(query.data?.map(({ id }) => id))
+  const done = ticked.filter(({ id }) => !openIds.has(id)).map((item) => ({ ...item, isDone: true }))
+  const data = query.data && [...query.data, ...done].sort(inListOrder)
+  return { query: { data, error: query.error, refetch: query.refetch }, showMore, setDone }
+}
