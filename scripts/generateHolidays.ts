@@ -37,7 +37,10 @@ function nextFreeWeekday({ date }: Holiday, taken: ReadonlySet<DateString>): Dat
 
 const sources: Record<Country, Source> = {
   US: {
-    officialNames: { Juneteenth: 'Juneteenth National Independence Day', 'Labour Day': 'Labor Day' },
+    officialNames: {
+      Juneteenth: 'Juneteenth National Independence Day',
+      'Labour Day': 'Labor Day',
+    },
     dayOffFor: nearestWeekday,
   },
   CA: {

@@ -22,7 +22,7 @@ export function unitUsed(unit: CountUnit, days: number): Exclude<CountUnit, 'bus
 
 function walk(from: DateString, days: number, counts: (date: DateString) => boolean): DateString {
   let date = from
-  for (let left = Math.abs(days); left > 0; ) {
+  for (let left = Math.abs(days); left > 0;) {
     date = shiftDate(date, Math.sign(days))
     if (counts(date)) left--
   }

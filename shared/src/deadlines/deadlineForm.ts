@@ -1,12 +1,5 @@
 import { z } from 'zod'
-import {
-  dateField,
-  daysField,
-  deadlineSchema,
-  keysOf,
-  type Deadline,
-  type Deal,
-} from '../records'
+import { dateField, daysField, deadlineSchema, keysOf, type Deadline, type Deal } from '../records'
 import {
   dateAsTyped,
   formatTime,

@@ -26,7 +26,11 @@ function template(
   offsetDays: number,
   countUnit: CountUnit | null = null,
 ): DeadlineTemplate {
-  return { source, title, period: { anchor, offsetDays, countUnit, countRoll: countUnit && 'none' } }
+  return {
+    source,
+    title,
+    period: { anchor, offsetDays, countUnit, countRoll: countUnit && 'none' },
+  }
 }
 
 const usualMilestones: readonly DeadlineTemplate[] = [

@@ -1,11 +1,5 @@
 import { anchorLabels, type Anchor, type CountUnit, type Deadline, type Deal } from '../records'
-import {
-  countOf,
-  formatDate,
-  listInWords,
-  shiftDate,
-  type DateString,
-} from '../values'
+import { countOf, formatDate, listInWords, shiftDate, type DateString } from '../values'
 import { countDays, unitUsed, type DayCount } from './countDays'
 import { bundledHoliday, hasHolidayTable, holidayOn, type HolidayRegion } from './holidays'
 
@@ -58,7 +52,7 @@ export function wordPeriod({ anchor, offsetDays }: Pick<Period, 'anchor' | 'offs
 function skippedHolidays(count: DayCount, due: DateString, region: HolidayRegion): string[] {
   const plainStep = { ...count, days: Math.sign(count.days), holidays: new Set<DateString>() }
   const names: string[] = []
-  for (let from = count.from; from !== due; ) {
+  for (let from = count.from; from !== due;) {
     from = countDays({ ...plainStep, from })
     const name = holidayFor(count.unit, region, from)
     if (name) names.push(name)

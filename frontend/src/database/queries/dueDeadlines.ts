@@ -2,8 +2,10 @@ import type { DatedDeadline } from '@deal-workspace/shared'
 import { sql } from 'kysely'
 import type { Database } from '../schema'
 
-export interface DueDeadline
-  extends Pick<DatedDeadline, 'id' | 'transactionId' | 'title' | 'dueDate' | 'cutoffTime'> {
+export interface DueDeadline extends Pick<
+  DatedDeadline,
+  'id' | 'transactionId' | 'title' | 'dueDate' | 'cutoffTime'
+> {
   address: string
 }
 

@@ -11,16 +11,7 @@ import Calculator from 'lucide-react-native/icons/calculator'
 import Milestone from 'lucide-react-native/icons/milestone'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import {
-  Button,
-  EmptyState,
-  Group,
-  Inline,
-  Page,
-  Row,
-  RowCard,
-  useSheets,
-} from '@/components/ui'
+import { Button, EmptyState, Group, Inline, Page, Row, RowCard, useSheets } from '@/components/ui'
 import { OnFocusedRecord, sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
 import { useNow } from '@/features/workspace'
 import { CountingSheet } from './CountingSheet'

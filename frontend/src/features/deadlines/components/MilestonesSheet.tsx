@@ -13,16 +13,7 @@ import {
   type Period,
 } from '@deal-workspace/shared'
 import { useState, type ReactElement } from 'react'
-import {
-  Button,
-  Checkbox,
-  Inline,
-  Row,
-  RowCard,
-  Sheet,
-  Text,
-  useThisSheet,
-} from '@/components/ui'
+import { Button, Checkbox, Inline, Row, RowCard, Sheet, Text, useThisSheet } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
 import { DaysBox } from './DaysBox'
 

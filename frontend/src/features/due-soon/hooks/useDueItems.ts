@@ -43,7 +43,9 @@ export function useDueItems(): DueItems {
   }
 
   const openIds = new Set(query.data?.map(({ id }) => id))
-  const done = ticked.filter(({ id }) => !openIds.has(id)).map((item) => ({ ...item, isDone: true }))
+  const done = ticked
+    .filter(({ id }) => !openIds.has(id))
+    .map((item) => ({ ...item, isDone: true }))
   const data = query.data && [...query.data, ...done].sort(inListOrder)
   return { query: { data, error: query.error, refetch: query.refetch }, showMore, setDone }
 }

@@ -75,7 +75,9 @@ function HolidayRow({ holiday }: { holiday: ListedHoliday }): ReactElement {
           onChange={(counts) => write(counts ? addHoliday : removeHoliday, { date, name })}
         />
       }
-      badge={isAdded ? <Chip tone="accent" label="Added" /> : !isHoliday && <Chip label="Removed" />}
+      badge={
+        isAdded ? <Chip tone="accent" label="Added" /> : !isHoliday && <Chip label="Removed" />
+      }
     />
   )
 }
@@ -91,7 +93,9 @@ export function HolidaysSheet(): ReactElement {
       tall
       title="Holidays"
       subtitle={`${countryNames[region.workspace.country]}. Untick a day that your contracts count.`}
-      footer={<Button edits icon={Plus} label="Add holiday" onPress={() => sheets.open(addSheet)} />}
+      footer={
+        <Button edits icon={Plus} label="Add holiday" onPress={() => sheets.open(addSheet)} />
+      }
     >
       <Inline spread>
         <IconButton label="Previous year" icon={ChevronLeft} onPress={() => setYear(year - 1)} />
