@@ -44,7 +44,7 @@ async function runToClosing(page: Page, pdf: TestFile | string) {
   })
   await moveToStage(page, 'Under Contract')
   await openTab(page, 'Deadlines')
-  await expect(deadlineRow(page, 'Inspection contingency ends')).toContainText('Mar 13')
+  await expect(deadlineRow(page, 'Inspection contingency')).toContainText('Mar 13')
   await expect(deadlineRow(page, 'Closing')).toContainText('Apr 11')
 
   await moveToStage(page, 'Inspection')
@@ -76,7 +76,7 @@ async function expectItAllThere(page: Page) {
     section(page).getByText(/with 5% down and a conventional loan of \$391,400/),
   ).toBeVisible()
   await openTab(page, 'Deadlines')
-  await expect(deadlineRow(page, 'Inspection contingency ends')).toContainText('Mar 13')
+  await expect(deadlineRow(page, 'Inspection contingency')).toContainText('Mar 13')
   await openTab(page, 'Bids')
   await expect(bidLine(page, 'Omar Haddad')).toContainText('Approved')
   await expect(bidLine(page, 'Mei Tanaka')).toContainText('Rejected')
@@ -115,7 +115,7 @@ test('the sample deal is dated from today, and its Overview leads to what needs 
   await startApp(page, { now: '2026-09-15T15:00:00Z' })
   await button(page, 'Load a sample deal').click()
   await expect(section(page).getByText('28 days to go')).toBeVisible()
-  await expect(deadlineRow(page, 'Inspection contingency ends').last()).toContainText('3 days left')
+  await expect(deadlineRow(page, 'Inspection contingency').last()).toContainText('3 days left')
   await checkScreen(page, 'overview')
 
   await button(page, 'Stage: Inspection').click()
@@ -131,7 +131,7 @@ test('the sample deal is dated from today, and its Overview leads to what needs 
   await expect(page).toHaveURL(/\/bids/)
   await page.goto('/')
   await expect(
-    button(page, /48 Sample Street.*Inspection contingency ends.*3 days left/),
+    button(page, /48 Sample Street.*Inspection contingency.*3 days left/),
   ).toBeVisible()
   await checkScreen(page, 'deals-sample')
 })
