@@ -130,9 +130,7 @@ test('the sample deal is dated from today, and its Overview leads to what needs 
   ).click()
   await expect(page).toHaveURL(/\/bids/)
   await page.goto('/')
-  await expect(
-    button(page, /48 Sample Street.*Inspection contingency.*3 days left/),
-  ).toBeVisible()
+  await expect(button(page, /48 Sample Street.*Inspection contingency.*3 days left/)).toBeVisible()
   await checkScreen(page, 'deals-sample')
 })
 

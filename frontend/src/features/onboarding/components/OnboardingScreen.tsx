@@ -50,7 +50,7 @@ export function OnboardingScreen(): ReactElement {
         <Stack gap="sm">
           <Button label="Use on this device" onPress={start} />
           <Text variant="small" centered>
-            No account needed. Your records stay on this device.
+            No account. Nothing leaves this device.
           </Text>
         </Stack>
         <Text variant="small">{shortDisclaimer}</Text>

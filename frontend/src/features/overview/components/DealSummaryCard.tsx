@@ -44,7 +44,11 @@ export function DealSummaryCard(): ReactElement {
           }
         />
       </Inline>
-      {summary !== '' && <Text>{summary}</Text>}
+      {summary !== '' && (
+        <Text variant="small" tone="body">
+          {summary}
+        </Text>
+      )}
       {priceCents === null && isActive && (
         <Button edits label="Enter the offer" onPress={() => openRecord('terms', 'priceCents')} />
       )}
