@@ -14,7 +14,7 @@ import { expect, test, watchForFaults } from './support/test'
 const finding = 'Loose stair railing'
 
 /** Runs one browser process on a profile that outlives it. */
-async function inBrowser(testInfo: TestInfo, use: (page: Page) => Promise<void>) {
+async function inBrowser(testInfo: TestInfo, visit: (page: Page) => Promise<void>) {
   const { baseURL, viewport, locale, timezoneId, channel, launchOptions } = testInfo.project.use
   const options = { ...launchOptions, baseURL, viewport, locale, timezoneId, channel }
   const context: BrowserContext = await chromium.launchPersistentContext(
@@ -24,7 +24,7 @@ async function inBrowser(testInfo: TestInfo, use: (page: Page) => Promise<void>)
   try {
     const page = await context.newPage()
     const faults = watchForFaults(page, baseURL!)
-    await use(page)
+    await visit(page)
     expect(faults).toEqual([])
   } finally {
     await context.close()

@@ -3,6 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
 import { listDueDeadlines, type DueDeadline } from '@/database/queries/dueDeadlines'
+import type { WorkspaceStore } from '@/database'
+import { listScheduledRepairs } from '@/database/queries/repairs'
 import { useAction, useGrowingList } from '@/features/workspace'
 
 export interface DueItem extends DueDeadline {
@@ -24,6 +26,22 @@ function inListOrder(left: DueItem, right: DueItem): number {
   )
 }
 
+async function loadDueItems({ db }: WorkspaceStore, limit: number): Promise<DueItem[]> {
+  const deadlines = await listDueDeadlines(db, limit)
+  const repairs = await listScheduledRepairs(db)
+  return [
+    ...deadlines.map((deadline): DueItem => ({ ...deadline, section: 'deadlines' })),
+    ...repairs.map((repair): DueItem => ({
+      ...repair,
+      dueDate: repair.scheduledDate,
+      cutoffTime: null,
+      section: 'repairs',
+    })),
+  ]
+    .sort(inListOrder)
+    .slice(0, limit)
+}
+
 /** A ticked deadline keeps its place until the tab is left, so that a slip can be unticked. */
 export function useDueItems(): DueItems {
   const [ticked, setTicked] = useState<DueItem[]>([])
@@ -31,8 +49,7 @@ export function useDueItems(): DueItems {
   const setStatus = useAction(setDeadlineStatus)
   const { query, showMore } = useGrowingList(
     { key: ['dueSoon'], reads: ['deadline', 'transaction', 'terms', 'property', 'repair'] },
-    async ({ db }, limit): Promise<DueItem[]> =>
-      (await listDueDeadlines(db, limit)).map((item) => ({ ...item, section: 'deadlines' })),
+    loadDueItems,
   )
 
   async function setDone(item: DueItem, isDone: boolean): Promise<void> {
