@@ -10,7 +10,8 @@ export const tap = async (name: Name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
 export const choose = (name: Name) => tap(name, 'radio')
 export const see = async (text: Name) => (await screen.findAllByText(text))[0]!
-export const gone = (text: Name) => waitFor(() => expect(screen.queryAllByText(text)).toEqual([]))
+export const gone = (text: Name) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0))
 
 export async function fill(values: Record<string, string>) {
   for (const [label, text] of Object.entries(values))

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library'
-import { choose, fill, tap } from './app'
+import { choose, fill, gone, openTab, tap } from './app'
 
 /** From the Deals List, adds a property and lands on its Overview. */
 export async function addProperty(address = '12 Alder Lane') {
@@ -14,4 +14,12 @@ export async function moveToStage(stage: string) {
   await choose(stage)
   await tap(`Move to ${stage}`)
   await screen.findByRole('button', { name: `Stage: ${stage}` })
+}
+
+/** Fills in Terms by label and saves. */
+export async function enterTerms(values: Record<string, string>) {
+  await openTab('Terms')
+  await fill(values)
+  await tap('Save terms')
+  await gone('Save terms')
 }
