@@ -18,6 +18,14 @@ interface Provenance {
   writtenBy: string
 }
 
+/** A deadline that the user has put in this device's calendar. */
+export interface CalendarLink {
+  deadlineId: string
+  eventId: string | null
+  /** The event as last written, in JSON. */
+  content: string | null
+}
+
 /** Each record type has a table of its own name. */
 type RecordTables = { [Type in RecordType]: Row<RecordOf<Type>> & Provenance }
 
@@ -26,6 +34,7 @@ export interface Tables extends RecordTables {
   activityEntry: ActivityEntry
   tombstone: Row<Tombstone> & Provenance
   dealCard: DealCard
+  calendarLink: CalendarLink
 }
 
 export type Database = Kysely<Tables>

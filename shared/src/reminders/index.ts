@@ -1,1 +1,6 @@
-export {}
+export * from './calendarEvents'
+export * from './calendarFile'
+export * from './outlook'
+export * from './plan'
+export * from './scheduledDeadline'
+export * from './wording'

@@ -34,4 +34,9 @@ export const bookkeepingTables: string[] = [
   ) STRICT`,
   index('dealCard', 'urgency', 'updatedAt DESC', 'searchText'),
   index('dealCard', 'stage', 'urgency', 'updatedAt DESC'),
+
+  // No foreign key: a link outlives its deadline until the event has been removed.
+  `CREATE TABLE calendarLink (
+    deadlineId TEXT PRIMARY KEY NOT NULL, eventId TEXT, content TEXT
+  ) STRICT`,
 ]

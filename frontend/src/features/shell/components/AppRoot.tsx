@@ -7,7 +7,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useColorScheme, View } from 'react-native'
 import { SheetHost, Toasts } from '@/components/ui'
+import { PhotoRecovery } from '@/features/attachments'
 import { OnboardingScreen } from '@/features/onboarding'
+import { RemindersProvider } from '@/features/reminders'
 import { WorkspaceGate } from '@/features/workspace'
 import { useDeviceSettings } from '@/stores/deviceSettings'
 import { darkPalette, fontFiles, lightPalette, ThemeProvider } from '@/theme'
@@ -53,14 +55,17 @@ export function AppRoot(): ReactElement {
         <View role="main" style={{ flex: 1, overflow: 'hidden', backgroundColor: palette.canvas }}>
           {isReady && (
             <WorkspaceGate onboarding={<OnboardingScreen />}>
-              <SheetHost>
-                <Stack
-                  screenOptions={{
-                    headerShown: false,
-                    contentStyle: { backgroundColor: palette.canvas },
-                  }}
-                />
-              </SheetHost>
+              <RemindersProvider>
+                <SheetHost>
+                  <Stack
+                    screenOptions={{
+                      headerShown: false,
+                      contentStyle: { backgroundColor: palette.canvas },
+                    }}
+                  />
+                  <PhotoRecovery />
+                </SheetHost>
+              </RemindersProvider>
             </WorkspaceGate>
           )}
           <Toasts />
