@@ -4,6 +4,7 @@ import { dealTables } from './0001/deals'
 import { documentTables } from './0001/documents'
 import { inspectionTables } from './0001/inspection'
 import { repairTables } from './0001/repairs'
+import { scanTables } from './0001/scans'
 import { termsTables } from './0001/terms'
 
 export type Migration = readonly string[]
@@ -17,6 +18,7 @@ export const migrations: readonly Migration[] = [
     ...deadlineTables,
     ...inspectionTables,
     ...repairTables,
+    ...scanTables,
     ...bookkeepingTables,
   ],
 ]

@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react'
 import { Checkbox, Row, Text, useSheets } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
+import { ReminderNote } from '@/features/reminders'
 import { useConfirmedWrite } from '../hooks/useConfirmDateMoves'
 import { DeadlineChips } from './DeadlineChips'
 import { DeadlineSheet } from './DeadlineSheet'
@@ -47,6 +48,7 @@ export function DeadlineRow({ deadline, now, brief }: DeadlineRowProps): ReactEl
       <Text>{wordDue(deadline)}</Text>
       <DeadlineChips deadline={deadline} standing={standingOf(deadline, deal, now)} now={now} />
       {!brief && status === 'open' && <Text variant="small">{explainDate(deadline, deal)}</Text>}
+      {!brief && status === 'open' && <ReminderNote deadline={deadline} />}
     </Row>
   )
 }

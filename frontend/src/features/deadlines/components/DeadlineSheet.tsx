@@ -27,6 +27,7 @@ import {
   useThisSheet,
 } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
+import { CalendarButton, ReminderNote } from '@/features/reminders'
 import { useNow } from '@/features/workspace'
 import { useConfirmedWrite } from '../hooks/useConfirmDateMoves'
 import { DeadlineChips } from './DeadlineChips'
@@ -101,7 +102,9 @@ function ShownDeadline({ deadline }: { deadline: Deadline }): ReactElement {
         <Text variant="figure">{wordDue(deadline)}</Text>
         <DeadlineChips deadline={deadline} standing={standing} now={now} />
         <Text variant="small">{explainDate(deadline, deal)}</Text>
+        <ReminderNote deadline={deadline} />
       </Card>
+      <CalendarButton label="Add to Calendar" deadlines={[deadline]} />
       {formerPeriod && (
         <RowCard>
           <Row

@@ -1,6 +1,7 @@
 import {
   countUnitLabels,
   inDueOrder,
+  liveDeadlines,
   milestonesOnOffer,
   rollApplies,
   standingOf,
@@ -13,6 +14,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { Button, EmptyState, Group, Inline, Page, Row, RowCard, useSheets } from '@/components/ui'
 import { OnFocusedRecord, sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
+import { CalendarButton, ReminderPermissionNotice } from '@/features/reminders'
 import { useNow } from '@/features/workspace'
 import { CountingSheet } from './CountingSheet'
 import { DeadlineFormSheet } from './DeadlineFormSheet'
@@ -52,6 +54,7 @@ export function DeadlinesSection(): ReactElement {
   const now = useNow()
   const sheets = useSheets()
   const deadlines = inDueOrder(deal.deadlines)
+  const live = liveDeadlines(deal)
   const { countUnit, countRoll } = deal.terms
   return (
     <Page>
@@ -80,6 +83,7 @@ export function DeadlinesSection(): ReactElement {
           />
         )}
       </Inline>
+      {live.length > 0 && <ReminderPermissionNotice />}
       {deadlines.length === 0 && <NoDeadlinesYet />}
       {groups.map(([title, standings]) => {
         const members = deadlines.filter((one) => standings.includes(standingOf(one, deal, now)))
@@ -95,6 +99,7 @@ export function DeadlinesSection(): ReactElement {
           )
         )
       })}
+      <CalendarButton compact label="Add all to Calendar" deadlines={live} />
       <Group title="Counting">
         <RowCard>
           <Row
