@@ -10,6 +10,8 @@ const { shape } = checklistItemSchema
 export const checklistItemForm = z.object({
   text: typedText(shape.text, 'Say what needs checking.'),
 })
+export const checklistDocumentForm = z.object({ documentId: shape.documentId })
+
 type ItemDetails = Pick<ChecklistItem, 'text' | 'documentId'>
 
 interface OnItem {
@@ -49,13 +51,20 @@ export const setChecklistState: DealAction<OnItem & Pick<ChecklistItem, 'state'>
 export const moveChecklistItem: DealAction<OnItem & { direction: 'up' | 'down' }> = dealAction(
   (draft, deal, { itemId, direction }) => {
     const item = draft.get('checklistItem', itemId)
-    const others = checklistOf(deal, item.kind)
-    if (direction === 'up') others.reverse()
-    const [passed, beyond] = others.slice(others.findIndex(({ id }) => id === itemId) + 1)
+    const list = checklistOf(deal, item.kind)
+    const from = list.findIndex(({ id }) => id === itemId)
+    const to = direction === 'up' ? from - 1 : from + 1
+    const passed = list[to]
     if (!passed) refuse(`That item is already ${direction === 'up' ? 'first' : 'last'}.`)
-    const step = direction === 'up' ? -1 : 1
-    const position = beyond ? (passed.position + beyond.position) / 2 : passed.position + step
-    draft.update('checklistItem', itemId, { position, touched: true })
+    // The two trade positions. Where a returning template line shares one, later items make room.
+    let previous = -Infinity
+    for (const [place, { id, position }] of list.entries()) {
+      const holder = place === from ? passed.id : place === to ? itemId : id
+      previous = position > previous ? position : previous + 0.5
+      draft.update('checklistItem', holder, { position: previous })
+      draft.note(holder, 'Reordered')
+    }
+    draft.update('checklistItem', itemId, { touched: true })
     draft.note(itemId, `Moved ${direction === 'up' ? 'above' : 'below'} "${passed.text}"`)
   },
 )

@@ -1,4 +1,3 @@
-export * from './components/FindingRows'
 export * from './components/RepairStatusChip'
 export * from './components/RepairTotals'
 export * from './components/RepairsSection'

@@ -1,5 +1,6 @@
 import {
   addChecklistItem,
+  checklistDocumentForm,
   checklistItemForm,
   editChecklistItem,
   type Checklist,
@@ -9,6 +10,7 @@ import type { ReactElement } from 'react'
 import { FormSheet, FormText } from '@/components/form'
 import { showDone, useThisSheet } from '@/components/ui'
 import { useDealPlace } from '@/features/current-deal'
+import { FormDocument } from '@/features/documents'
 import { useActionForm } from '@/features/workspace'
 
 export function NewItemSheet({ kind }: { kind: Checklist }): ReactElement {
@@ -54,6 +56,23 @@ export function EditItemSheet({ item }: { item: ChecklistItem }): ReactElement {
         label="What to check"
         onSubmitEditing={form.submit}
       />
+    </FormSheet>
+  )
+}
+
+export function LinkDocumentSheet({ item }: { item: ChecklistItem }): ReactElement {
+  const { id: itemId, transactionId } = item
+  const { close } = useThisSheet()
+  const form = useActionForm({
+    schema: checklistDocumentForm,
+    values: { documentId: item.documentId },
+    save: ({ documentId }, write) =>
+      write(editChecklistItem, { transactionId, itemId, documentId }),
+    onSaved: close,
+  })
+  return (
+    <FormSheet form={form} title="Link a document" subtitle={item.text} saveLabel="Save link">
+      <FormDocument control={form.control} name="documentId" label="Document" />
     </FormSheet>
   )
 }

@@ -9,24 +9,16 @@ import {
 } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { ClosesItself } from '@/components/ClosesItself'
-import {
-  Button,
-  Choices,
-  choicesFrom,
-  ConfirmSheet,
-  Inline,
-  Sheet,
-  Stack,
-  Text,
-  useSheets,
-} from '@/components/ui'
+import { Choices, choicesFrom, ConfirmSheet, Sheet, Text } from '@/components/ui'
 import { Attachments } from '@/features/attachments'
 import { useDeal, useDealAction } from '@/features/current-deal'
+import { RecordTools } from '@/features/findings'
 import { whoAndWhen } from '../describeItem'
 import { EditItemSheet } from './ItemFormSheets'
+import { LinkedDocument } from './LinkedDocument'
 import { RepairToVerify } from './RepairToVerify'
 
-function RemoveItemSheet({ item }: { item: ChecklistItem }): ReactElement {
+function DeleteItemSheet({ item }: { item: ChecklistItem }): ReactElement {
   const files = attachmentsOf(useDeal(), { checklistItemId: item.id }).length
   const remove = useDealAction(removeChecklistItem)
   const consequences = [
@@ -38,9 +30,9 @@ function RemoveItemSheet({ item }: { item: ChecklistItem }): ReactElement {
   return (
     <ConfirmSheet
       destructive
-      title="Remove this item?"
+      title="Delete this item?"
       text={consequences.filter(Boolean).join(' ')}
-      confirmLabel="Remove item"
+      confirmLabel="Delete item"
       onConfirm={() => remove({ itemId: item.id })}
     />
   )
@@ -48,45 +40,30 @@ function RemoveItemSheet({ item }: { item: ChecklistItem }): ReactElement {
 
 export function ItemSheet({ itemId }: { itemId: string }): ReactElement {
   const deal = useDeal()
-  const sheets = useSheets()
   const setState = useDealAction(setChecklistState)
   const item = deal.checklistItems.find(({ id }) => id === itemId)
   if (!item) return <ClosesItself />
   const repair = deal.repairs.find(({ id }) => id === item.repairId)
-  const signOff = whoAndWhen(item, deal.workspace)
 
-  const footer = (
-    <Inline wrap>
-      <Button
-        edits
-        grow
-        variant="destructive"
-        label="Remove"
-        onPress={() => sheets.open(<RemoveItemSheet item={item} />)}
-      />
-      <Button
-        edits
-        grow
-        variant="outline"
-        label="Edit"
-        onPress={() => sheets.open(<EditItemSheet item={item} />)}
-      />
-    </Inline>
-  )
   return (
-    <Sheet title={item.text} subtitle={`${checklistLabels[item.kind]} list`} footer={footer}>
-      <Stack gap="xs">
-        <Choices
-          edits
-          label="State"
-          choices={choicesFrom(checklistStateLabels)}
-          value={item.state}
-          onChange={(state) => setState({ itemId, state })}
-        />
-        {signOff ? <Text variant="small">{signOff}</Text> : null}
-      </Stack>
+    <Sheet title={item.text} subtitle={`${checklistLabels[item.kind]} list`}>
+      <RecordTools
+        noun="item"
+        editSheet={<EditItemSheet item={item} />}
+        deleteSheet={<DeleteItemSheet item={item} />}
+      >
+        <Text variant="small">{whoAndWhen(item, deal.workspace) ?? 'Not ticked yet'}</Text>
+      </RecordTools>
+      <Choices
+        edits
+        label="State"
+        choices={choicesFrom(checklistStateLabels)}
+        value={item.state}
+        onChange={(state) => setState({ itemId, state })}
+      />
       {repair && <RepairToVerify repair={repair} />}
       <Attachments owner={{ checklistItemId: itemId }} title="Evidence" />
+      <LinkedDocument item={item} />
     </Sheet>
   )
 }

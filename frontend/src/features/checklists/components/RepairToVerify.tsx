@@ -1,16 +1,18 @@
-import type { Repair } from '@deal-workspace/shared'
+import { findingsAmong, type Repair } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { Group, Row, RowCard } from '@/components/ui'
 import { AttachmentTiles } from '@/features/attachments'
-import { sectionLooks, useDealLinks } from '@/features/current-deal'
-import { FindingRows, RepairStatusChip } from '@/features/repairs'
+import { sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
+import { FindingRows } from '@/features/findings'
+import { RepairStatusChip } from '@/features/repairs'
 
 /** What was wrong and what was done, to hold against what the walkthrough finds. */
 export function RepairToVerify({ repair }: { repair: Repair }): ReactElement {
+  const deal = useDeal()
   const { openRecord } = useDealLinks()
   return (
     <Group title="What to verify">
-      <FindingRows findingIds={repair.findingIds} />
+      <FindingRows findings={findingsAmong(deal, repair.findingIds)} />
       <RowCard>
         <Row
           {...sectionLooks.repairs}

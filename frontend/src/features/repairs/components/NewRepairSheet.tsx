@@ -1,9 +1,9 @@
-import { addRepair, newRepairForm, repairableFindings } from '@deal-workspace/shared'
+import { addRepair, newRepairForm, repairableFindings, worstFirst } from '@deal-workspace/shared'
 import { useState, type ReactElement } from 'react'
-import { useController } from 'react-hook-form'
 import { FormSheet } from '@/components/form'
-import { Checkbox, Field, Stack, useThisSheet } from '@/components/ui'
+import { useThisSheet } from '@/components/ui'
 import { useDeal, useDealLinks } from '@/features/current-deal'
+import { FormFindings } from '@/features/findings'
 import { useActionForm } from '@/features/workspace'
 
 const nothingChosen = { findingIds: [] }
@@ -13,7 +13,7 @@ export function NewRepairSheet(): ReactElement {
   const { close } = useThisSheet()
   const { openRecord } = useDealLinks()
   // Held still, so that the chosen rows do not vanish between the save and the sheet closing.
-  const [findings] = useState(() => repairableFindings(deal))
+  const [findings] = useState(() => worstFirst(repairableFindings(deal)))
   const form = useActionForm({
     schema: newRepairForm,
     values: nothingChosen,
@@ -23,11 +23,6 @@ export function NewRepairSheet(): ReactElement {
       openRecord('repairs', id)
     },
   })
-  const { field, fieldState } = useController({ control: form.control, name: 'findingIds' })
-  const choose = (findingId: string, isChosen: boolean): void =>
-    field.onChange(
-      isChosen ? [...field.value, findingId] : field.value.filter((id) => id !== findingId),
-    )
 
   return (
     <FormSheet
@@ -36,20 +31,12 @@ export function NewRepairSheet(): ReactElement {
       subtitle="Work that the seller arranges, without a bid"
       saveLabel="Save repair"
     >
-      <Field label="Findings to repair" error={fieldState.error?.message}>
-        <Stack gap="none">
-          {findings.map(({ id, title, location }) => (
-            <Checkbox
-              key={id}
-              edits
-              showsLabel
-              label={location ? `${title} · ${location}` : title}
-              checked={field.value.includes(id)}
-              onChange={(isChosen) => choose(id, isChosen)}
-            />
-          ))}
-        </Stack>
-      </Field>
+      <FormFindings
+        control={form.control}
+        name="findingIds"
+        label="Findings to repair"
+        findings={findings}
+      />
     </FormSheet>
   )
 }

@@ -1,9 +1,15 @@
-import { bidOfRepair, checklistStateLabels, countOf, type Repair } from '@deal-workspace/shared'
+import {
+  bidOfRepair,
+  checklistStateLabels,
+  countOf,
+  findingsAmong,
+  type Repair,
+} from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { Group, Row, RowCard } from '@/components/ui'
 import { sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
+import { FindingRows } from '@/features/findings'
 import { whoRepairs } from '../describeRepair'
-import { FindingRows } from './FindingRows'
 
 /** The repair's neighbours in the chain from finding to walkthrough. */
 export function RepairLinks({ repair }: { repair: Repair }): ReactElement {
@@ -13,7 +19,7 @@ export function RepairLinks({ repair }: { repair: Repair }): ReactElement {
   const verification = deal.checklistItems.find(({ repairId }) => repairId === repair.id)
   return (
     <Group title="Linked records">
-      <FindingRows findingIds={repair.findingIds} />
+      <FindingRows findings={findingsAmong(deal, repair.findingIds)} />
       {(bid ?? verification) && (
         <RowCard>
           {bid && (
