@@ -1,0 +1,3 @@
+export * from './localExtractor'
+export * from './pdfTextExtractor'
+export type * from './types'

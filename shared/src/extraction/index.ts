@@ -1,0 +1,2 @@
+export * from './suggestFields'
+export type { SuggestedField, SuggestionTarget } from './targets'
