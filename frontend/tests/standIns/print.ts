@@ -9,7 +9,7 @@ import { cachePath } from '../support/disk'
 export const printer = {
   jobs: [] as FilePrintOptions[],
   failure: null as string | null,
-  pagesFor: (_html: string) => 1,
+  pagesFor: (() => 1) as (html: string) => number,
 }
 
 let isPrinting = false

@@ -1,12 +1,12 @@
 import { amountAsTyped, creditFinding, creditForm } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { FormAmount, FormSheet } from '@/components/form'
-import { useThisSheet } from '@/components/ui'
+import { Notice, useThisSheet } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
 import { useActionForm } from '@/features/workspace'
 
 export function CreditSheet({ findingId }: { findingId: string }): ReactElement {
-  const { findings, transaction } = useDeal()
+  const { findings, repairs, transaction } = useDeal()
   const finding = findings.find(({ id }) => id === findingId)
   const { close } = useThisSheet()
   const form = useActionForm({
@@ -18,6 +18,12 @@ export function CreditSheet({ findingId }: { findingId: string }): ReactElement 
   })
   return (
     <FormSheet form={form} title="Agreed credit" subtitle={finding?.title} saveLabel="Save credit">
+      {repairs.some(({ findingIds }) => findingIds.includes(findingId)) && (
+        <Notice
+          tone="warning"
+          text="This finding also has a repair. Check that the seller does not pay twice."
+        />
+      )}
       <FormAmount
         autoFocus
         control={form.control}
