@@ -33,7 +33,7 @@ export function termsOnTheTable({ terms }: Deal, countered: Offer | undefined): 
 /** The likeliest next entry in the history, and who makes it. */
 export function likelyNextOffer(
   deal: Deal,
-  countered = openOffer(deal),
+  countered: Offer | undefined,
 ): { kind: OfferKind; madeBy: Side } {
   if (countered)
     return { kind: 'counter', madeBy: countered.madeBy === 'buyer' ? 'seller' : 'buyer' }

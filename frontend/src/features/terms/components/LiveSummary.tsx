@@ -1,16 +1,12 @@
-import { termsSoFar, termsSummary, type AgreedTerms, type TypedTerms } from '@deal-workspace/shared'
+import { termsSoFar, termsSummary, type TypedTerms } from '@deal-workspace/shared'
 import { use, type ReactElement } from 'react'
-import { useWatch, type Control } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { FormCountry } from '@/components/form'
 import { Card, Group, Text } from '@/components/ui'
 
-export function LiveSummary({
-  control,
-}: {
-  control: Control<TypedTerms, unknown, AgreedTerms>
-}): ReactElement {
+export function LiveSummary(): ReactElement {
   const country = use(FormCountry)
-  const summary = termsSummary(termsSoFar(useWatch({ control }), country), country)
+  const summary = termsSummary(termsSoFar(useWatch<TypedTerms>(), country), country)
   return (
     <Group title="In plain language">
       <Card>

@@ -2,15 +2,15 @@ import {
   contingencyLabels,
   financingTypeLabels,
   keysOf,
-  type AgreedTerms,
   type FinancingType,
   type TypedTerms,
 } from '@deal-workspace/shared'
 import type { ReactElement, ReactNode } from 'react'
-import { useWatch } from 'react-hook-form'
-import { FormAmount, FormChoice, FormDate, FormText, type SavingForm } from '@/components/form'
+import { useFormContext, useWatch } from 'react-hook-form'
+import { FormAmount, FormChoice, FormDate, FormText } from '@/components/form'
 import { choicesFrom, Group, Inline, Stack, Text } from '@/components/ui'
 import { useLinkedFinancing } from '../hooks/useLinkedFinancing'
+import { WaiveLoanNotice } from './WaiveLoanNotice'
 
 const financingChoices = [...choicesFrom(financingTypeLabels), { value: null, label: 'Not set' }]
 
@@ -25,7 +25,9 @@ const unit = (text: string): ReactElement => (
   </Text>
 )
 
-export function TermsFields({ form }: { form: SavingForm<TypedTerms, AgreedTerms> }): ReactElement {
+/** The fields of the form around it. A proposal has no acceptance date until it is accepted. */
+export function TermsFields({ isProposal }: { isProposal?: boolean }): ReactElement {
+  const form = useFormContext<TypedTerms>()
   const { control } = form
   const isCash = useWatch({ control, name: 'financingType' }) === 'cash'
   const linked = useLinkedFinancing({
@@ -56,7 +58,7 @@ export function TermsFields({ form }: { form: SavingForm<TypedTerms, AgreedTerms
         </Inline>
       </Group>
       <Group title="Financing">
-        <FormChoice<TypedTerms, AgreedTerms, FinancingType | null>
+        <FormChoice<TypedTerms, TypedTerms, FinancingType | null>
           control={control}
           name="financingType"
           label="Type"
@@ -85,9 +87,12 @@ export function TermsFields({ form }: { form: SavingForm<TypedTerms, AgreedTerms
             />
           </Half>
         </Inline>
+        {isCash && !isProposal && <WaiveLoanNotice />}
       </Group>
       <Group title="Dates">
-        <FormDate control={control} name="acceptanceDate" label="Acceptance date" />
+        {!isProposal && (
+          <FormDate control={control} name="acceptanceDate" label="Acceptance date" />
+        )}
         <FormDate control={control} name="closingDate" label="Closing date" />
       </Group>
       <Group title="Contingencies">

@@ -47,7 +47,12 @@ export function useLinkedFinancing({ read, write }: TypedTermsAccess): LinkedFin
   return {
     onLoan,
     onDownPayment,
-    onPrice: () => (typedLast.current === 'loan' ? onLoan() : onDownPayment()),
+    onPrice() {
+      const { loanAmountCents, downPaymentPct } = read()
+      const hasOnlyPercent = loanAmountCents === '' && downPaymentPct !== ''
+      if (typedLast.current === 'downPayment' || hasOnlyPercent) onDownPayment()
+      else onLoan()
+    },
     onFinancing(type) {
       if (type !== 'cash' && read().loanAmountCents !== '0') return
       write('loanAmountCents', type === 'cash' ? '0' : '')
