@@ -1,3 +1,5 @@
+import { tidyPasted } from './pasted'
+
 const EXTENSION = /(?:ext(?:ension)?|x|#)\W*(\d{1,6})(?!\D*\d)/i
 const EXIT_CODE = /^(?:0011|011|00)(?=\d{11})/
 // The country code or trunk zero of each country that a workspace can be in.
@@ -31,10 +33,9 @@ export function emailKey(email: string): string {
 
 /** The address alone, out of what a mail app copies: `Dana Lee <dana@example.com>`, `mailto:…`. */
 export function bareEmail(typed: string): string {
-  return typed
-    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
-    .replace(/^[^<@]*<([^<>]*)>[,;.]?$/, '$1')
-    .replace(/^mailto:|[,;.]$/gi, '')
+  return tidyPasted(typed)
+    .replace(/^[^<@]*<([^<>]*)>$/, '$1')
+    .replace(/^mailto:/i, '')
     .trim()
     .replace(/ ?@ ?/, '@')
 }
