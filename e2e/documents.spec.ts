@@ -83,7 +83,7 @@ test('a document is routed through two signers', async ({ page }) => {
   await expect(sheet(page)).toContainText('Signer 1 of 2')
   await checkScreen(page, 'document-signer')
   await button(page, 'Done').click()
-  await button(page, 'Mark sent: Dana Ruiz').click()
+  await button(page, 'Mark sent: Dana Ruiz').dblclick({ delay: 80 })
   await expect(button(page, /^1\. Dana Ruiz/)).toContainText(/SentMar 3, 2025, 12:0\d PM/)
   await checkScreen(page, 'document-details')
 

@@ -61,7 +61,7 @@ export function PdfView({
         role="group"
         aria-label="Pages"
         tabIndex={0}
-        style={{ position: 'absolute', inset: 0, overflow: 'auto', scrollbarGutter: 'stable' }}
+        style={{ position: 'absolute', inset: 0, overflow: 'auto scroll' }}
       >
         <div className="pdfViewer" />
       </div>

@@ -8,13 +8,16 @@ import {
   type SignatureStep,
 } from '@deal-workspace/shared'
 import UserPlus from 'lucide-react-native/icons/user-plus'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { Button, Chip, Group, Inline, Row, RowCard, Text, useSheets } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
 import { PersonPickerSheet } from '@/features/people'
 import { space } from '@/theme'
 import { signerTones } from '../statusTones'
 import { SignerSheet } from './SignerSheet'
+
+// "Mark sent" turns into "Mark signed", which the second tap of a double tap would otherwise press.
+const REST_AFTER_MARK_MS = 600
 
 const usualNextStatus: Partial<Record<SignatureStep['status'], SignatureStep['status']>> = {
   pending: 'sent',
@@ -27,6 +30,14 @@ function SignerRow({ step }: { step: SignatureStep }): ReactElement {
   const mark = useDealAction(markSigner)
   const name = wordingOf(deal).nameOf('person', step.personId)
   const next = usualNextStatus[step.status]
+  const [isResting, setResting] = useState(false)
+
+  async function markAndRest(status: SignatureStep['status']): Promise<void> {
+    setResting(true)
+    await mark({ stepId: step.id, status })
+    setTimeout(() => setResting(false), REST_AFTER_MARK_MS)
+  }
+
   return (
     <Row
       edits
@@ -40,7 +51,8 @@ function SignerRow({ step }: { step: SignatureStep }): ReactElement {
             variant="text"
             label={`Mark ${next}`}
             spokenLabel={`Mark ${next}: ${name}`}
-            onPress={() => mark({ stepId: step.id, status: next })}
+            disabled={isResting}
+ onPress={() => markAndRest(next)}
           />
         )
       }
