@@ -9,7 +9,12 @@ const signature = '2 0 obj\n<<>>\nendobj\nstartxref\n50\n%%EOF\n'
 
 describe('judging a file', () => {
   test('the limit is 52,428,800 bytes', () => {
-    expect([0, 1, 52_428_800, MAX_PDF_BYTES + 1].map(faultInSize)).toEqual(['empty', null, null, 'tooLarge'])
+    expect([0, 1, 52_428_800, MAX_PDF_BYTES + 1].map(faultInSize)).toEqual([
+      'empty',
+      null,
+      null,
+      'tooLarge',
+    ])
   })
 
   test.each([

@@ -14,7 +14,8 @@ let sam: string
 
 function addContract(title: string, digit: number) {
   const file = { fileKey: `${String(digit).repeat(64)}.pdf`, byteSize: 900, pageCount: 2 }
-  return workspace.run(addDocument, { transactionId, title, category: 'contract', ...file }).document.id
+  return workspace.run(addDocument, { transactionId, title, category: 'contract', ...file })
+    .document.id
 }
 const addStep = (name: string, on = documentId) =>
   workspace.run(addSigner, { transactionId, documentId: on, personId: workspace.addPerson(name) })
@@ -66,9 +67,14 @@ test('signers keep an unbroken order, are listed once, and go with their documen
   const lee = addStep('Lee Park')
   workspace.run(moveSigner, { transactionId, stepId: lee, position: 1 })
   workspace.run(removeSigner, { transactionId, stepId: dana })
-  expect(order()).toEqual([[lee, 1], [sam, 2]])
+  expect(order()).toEqual([
+    [lee, 1],
+    [sam, 2],
+  ])
   const { personId } = stepsOf(deal(), documentId)[0]!
-  expect(() => workspace.run(addSigner, { transactionId, documentId, personId })).toThrow('Lee Park is already a signer')
+  expect(() => workspace.run(addSigner, { transactionId, documentId, personId })).toThrow(
+    'Lee Park is already a signer',
+  )
   workspace.run(deleteDocument, { transactionId, documentId })
   expect(deal().signatureSteps).toEqual([])
 })
@@ -87,6 +93,7 @@ test('the wait is counted in the workspace’s days, and marking again does not 
 
 test('many waits fold into one line', () => {
   mark(dana, 'sent')
-  for (const digit of [1, 2, 3]) mark(addStep(`Signer ${digit}`, addContract('Rider', digit)), 'sent')
+  for (const digit of [1, 2, 3])
+    mark(addStep(`Signer ${digit}`, addContract('Rider', digit)), 'sent')
   expect(concernsOn('2025-03-06')).toEqual(['warning: 4 documents are waiting on signatures'])
 })

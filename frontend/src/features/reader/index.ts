@@ -1,1 +1,2 @@
+export * from './components/DocumentReader'
 export * from './components/ReaderScreen'

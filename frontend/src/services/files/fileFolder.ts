@@ -12,8 +12,13 @@ export async function openFileFolder(workspaceKey: string): Promise<FileFolder> 
       // A crash leaves only this name, which no record refers to, so the next sweep removes it.
       const partial = new File(folder, `${key}.partial`)
       partial.create({ overwrite: true })
-      partial.write(bytes)
-      await partial.move(target)
+      try {
+        partial.write(bytes)
+        await partial.move(target)
+      } catch (error) {
+        partial.delete()
+        throw error
+      }
     },
     read: (key) => new File(folder, key).bytes(),
     uri: async (key) => new File(folder, key).uri,

@@ -52,7 +52,7 @@ function SignerRow({ step }: { step: SignatureStep }): ReactElement {
             label={`Mark ${next}`}
             spokenLabel={`Mark ${next}: ${name}`}
             disabled={isResting}
- onPress={() => markAndRest(next)}
+            onPress={() => markAndRest(next)}
           />
         )
       }

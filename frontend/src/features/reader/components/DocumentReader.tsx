@@ -1,6 +1,6 @@
 import { recordPageCount, type DealDocument } from '@deal-workspace/shared'
 import { useQuery } from '@tanstack/react-query'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { PdfView, type PdfFailure } from '@/components/pdf'
 import { ErrorState, Loaded, Stack } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
@@ -12,18 +12,30 @@ export interface DocumentReaderProps {
   documentId: string
   /** The page to open at, from 1. */
   page: number
+  /** Change it to return to `page` after the user has moved away. */
+  jumpCount?: number
+  /** Leaves out the buttons that start something from a page. */
+  hidesActions?: boolean
+  onPageShown?(page: number): void
 }
 
-interface OpenDocumentProps {
+interface OpenDocumentProps extends DocumentReaderProps {
   document: DealDocument
   uri: string
-  firstPage: number
 }
 
-function OpenDocument({ document, uri, firstPage }: OpenDocumentProps): ReactElement {
+function OpenDocument({
+  document,
+  uri,
+  page,
+  jumpCount,
+  hidesActions,
+  onPageShown,
+}: OpenDocumentProps): ReactElement {
   const write = useWrite()
-  const [jump, setJump] = useState({ page: firstPage, count: 0 })
-  const [shownPage, setShownPage] = useState(firstPage)
+  const [asked, setAsked] = useState({ page, jumpCount })
+  const [jump, setJump] = useState({ page, count: 0 })
+  const [shownPage, setShownPage] = useState(page)
   const [zoom, setZoom] = useState(1)
   const [password, setPassword] = useState<string>()
   const [failure, setFailure] = useState<PdfFailure | null>(null)
@@ -37,15 +49,24 @@ function OpenDocument({ document, uri, firstPage }: OpenDocumentProps): ReactEle
       void write(recordPageCount, { transactionId, documentId, pageCount: counted })
   }
 
-  function jumpTo(page: number): void {
-    setJump({ page, count: jump.count + 1 })
-    setShownPage(page)
+  function jumpTo(wanted: number): void {
+    setJump({ page: wanted, count: jump.count + 1 })
+    setShownPage(wanted)
   }
 
   function tryPassword(typed: string): void {
     setPassword(typed)
     setFailure(null)
   }
+
+  if (asked.page !== page || asked.jumpCount !== jumpCount) {
+    setAsked({ page, jumpCount })
+    jumpTo(page)
+  }
+  const report = useEffectEvent((shown: number) => onPageShown?.(shown))
+  useEffect(() => {
+    report(shownPage)
+  }, [shownPage])
 
   if (failure === 'password') return <PasswordPrompt refused={password} onTry={tryPassword} />
   if (failure) {
@@ -74,6 +95,7 @@ function OpenDocument({ document, uri, firstPage }: OpenDocumentProps): ReactEle
           page={Math.min(shownPage, pageCount)}
           pageCount={pageCount}
           zoom={zoom}
+          hidesActions={hidesActions}
           onJump={jumpTo}
           onZoom={setZoom}
         />
@@ -82,24 +104,21 @@ function OpenDocument({ document, uri, firstPage }: OpenDocumentProps): ReactEle
   )
 }
 
-function StoredDocument({ document, firstPage }: Omit<OpenDocumentProps, 'uri'>): ReactElement {
+function StoredDocument(props: Omit<OpenDocumentProps, 'uri'>): ReactElement {
+  const { fileKey } = props.document
   const { key, files } = useOpenWorkspace()
   const query = useQuery({
-    queryKey: ['fileUri', key, document.fileKey],
-    queryFn: () => files.uri(document.fileKey),
+    queryKey: ['fileUri', key, fileKey],
+    queryFn: () => files.uri(fileKey),
     // The address dies with the file, which may be deleted and imported again.
     gcTime: 0,
   })
-  return (
-    <Loaded query={query}>
-      {(uri) => <OpenDocument document={document} uri={uri} firstPage={firstPage} />}
-    </Loaded>
-  )
+  return <Loaded query={query}>{(uri) => <OpenDocument {...props} uri={uri} />}</Loaded>
 }
 
 /** A document's pages and the bar under them. It fills its parent: a screen or a side panel. */
-export function DocumentReader({ documentId, page }: DocumentReaderProps): ReactElement | null {
-  const document = useDeal().documents.find(({ id }) => id === documentId)
+export function DocumentReader(props: DocumentReaderProps): ReactElement | null {
+  const document = useDeal().documents.find(({ id }) => id === props.documentId)
   if (!document) return null
-  return <StoredDocument key={`${documentId}/${page}`} document={document} firstPage={page} />
+  return <StoredDocument key={document.id} {...props} document={document} />
 }

@@ -16,6 +16,7 @@ interface ReaderBarProps {
   page: number
   pageCount: number
   zoom: number
+  hidesActions?: boolean
   onJump(page: number): void
   onZoom(zoom: number): void
 }
@@ -25,6 +26,7 @@ export function ReaderBar({
   page,
   pageCount,
   zoom,
+  hidesActions,
   onJump,
   onZoom,
 }: ReaderBarProps): ReactElement {
@@ -68,11 +70,13 @@ export function ReaderBar({
           />
         </Inline>
       </Inline>
-      <Inline wrap style={styles.part}>
-        <Stack style={styles.part}>
-          <AddFindingButton documentId={documentId} page={page} />
-        </Stack>
-      </Inline>
+      {!hidesActions && (
+        <Inline wrap style={styles.part}>
+          <Stack style={styles.part}>
+            <AddFindingButton documentId={documentId} page={page} />
+          </Stack>
+        </Inline>
+      )}
     </Inline>
   )
 }
