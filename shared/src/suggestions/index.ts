@@ -1,1 +1,4 @@
-export {}
+export * from './actions'
+export * from './review'
+export * from './scanPages'
+export * from './singleTerm'
