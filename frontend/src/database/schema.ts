@@ -3,6 +3,7 @@ import type {
   DealCard,
   RecordOf,
   RecordType,
+  ScanPage,
   Tombstone,
 } from '@deal-workspace/shared'
 import type { Kysely } from 'kysely'
@@ -35,6 +36,7 @@ export interface Tables extends RecordTables {
   tombstone: Row<Tombstone> & Provenance
   dealCard: DealCard
   calendarLink: CalendarLink
+  scanPage: ScanPage & { transactionId: string; position: number }
 }
 
 export type Database = Kysely<Tables>

@@ -3,9 +3,12 @@ import { sql } from 'kysely'
 import { listOf } from '../rows'
 import type { Database } from '../schema'
 
-const fileColumns = recordTypes.flatMap((type) =>
-  (recordKinds[type].fileFields ?? []).map((field) => ({ table: type, field })),
-)
+const fileColumns = [
+  ...recordTypes.flatMap((type) =>
+    (recordKinds[type].fileFields ?? []).map((field) => ({ table: type, field })),
+  ),
+  { table: 'scanPage', field: 'fileKey' },
+]
 
 /** Those of `keys` that nothing in the database refers to. */
 export async function unusedFileKeys(db: Database, keys: readonly string[]): Promise<string[]> {

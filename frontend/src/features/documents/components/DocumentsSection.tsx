@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
 import { Button, EmptyState, Inline, ListPage, showDone, Stack, useSheets } from '@/components/ui'
 import { OnFocusedRecord, sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
+import { ScanButton } from '@/features/scans'
 import { useNow } from '@/features/workspace'
 import { usePdfImport } from '../hooks/usePdfImport'
 import { DocumentFilters } from './DocumentFilters'
@@ -37,6 +38,7 @@ export function DocumentsSection(): ReactElement {
     <Stack>
       <Inline wrap>
         <Button edits grow label="Import PDF" icon={FileUp} onPress={importPdfs} />
+        <ScanButton />
       </Inline>
       <ImportReport pdfImport={pdfImport} onOpenExisting={openDocument} />
       <EarlierDocumentsOffer />

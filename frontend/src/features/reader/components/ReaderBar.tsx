@@ -6,6 +6,7 @@ import type { ReactElement } from 'react'
 import { MAX_ZOOM } from '@/components/pdf'
 import { Button, IconButton, Inline, Stack, useSheets } from '@/components/ui'
 import { AddFindingButton } from '@/features/inspection'
+import { ReviewButton } from '@/features/scans'
 import { makeStyles, space } from '@/theme'
 import { JumpSheet } from './JumpSheet'
 
@@ -72,6 +73,9 @@ export function ReaderBar({
       </Inline>
       {!hidesActions && (
         <Inline wrap style={styles.part}>
+          <Stack style={styles.part}>
+            <ReviewButton documentId={documentId} page={page} />
+          </Stack>
           <Stack style={styles.part}>
             <AddFindingButton documentId={documentId} page={page} />
           </Stack>

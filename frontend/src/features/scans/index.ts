@@ -1,0 +1,4 @@
+export * from './components/ReviewButton'
+export * from './components/ScanButton'
+export * from './components/ScanRecovery'
+export * from './components/ScanScreen'
