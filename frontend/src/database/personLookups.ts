@@ -8,10 +8,10 @@ export interface PersonLookups {
   phoneKey: string | null
 }
 
-export function personLookups({ name, role, company, email, phone }: Person): PersonLookups {
+export function personLookups({ name, company, email, phone }: Person): PersonLookups {
   const digits = phone && phoneParts(phone).digits
   return {
-    searchText: foldForSearch([name, role, company, email, phone, digits].join(' ')),
+    searchText: foldForSearch([name, company, email, phone, digits].join(' ')),
     emailKey: email && emailKey(email),
     phoneKey: phone && phoneKey(phone),
   }

@@ -33,9 +33,8 @@ export function ContactDetails({ person, onDeleted }: ContactDetailsProps): Reac
           <Text variant="title" level={2}>
             {name}
           </Text>
-          <Text tone="secondary">
-            {[personRoleLabels[role], company].filter(Boolean).join(' · ')}
-          </Text>
+          <Text tone="secondary">{personRoleLabels[role]}</Text>
+          {company ? <Text variant="small">{company}</Text> : null}
         </Stack>
         <IconButton edits label="Edit person" icon={Pencil} onPress={edit} />
       </Inline>

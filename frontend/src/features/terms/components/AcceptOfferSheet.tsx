@@ -47,7 +47,11 @@ export function AcceptOfferSheet({ offer }: { offer: Offer }): ReactElement {
       {setsAcceptanceDate(offer) && (
         <>
           <FormDate control={form.control} name="acceptanceDate" label="Acceptance date" />
-          <Text variant="small">Each contingency counts from this day.</Text>
+          <Text variant="small">
+            {deal.terms.acceptanceDate
+              ? 'This date is already in the Terms. Changing it moves each contingency.'
+              : 'Each contingency counts from this day.'}
+          </Text>
         </>
       )}
       <TermChangesGroup title="Writes to the Terms" changes={changes} />

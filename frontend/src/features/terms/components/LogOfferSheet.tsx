@@ -56,7 +56,7 @@ export function LogOfferSheet({ countersId }: { countersId?: string }): ReactEle
       tall
       form={form}
       title={`Log ${kind === 'counter' ? 'a' : 'an'} ${kind}`}
-      subtitle="The Terms change only when it is accepted."
+      subtitle="Only accepting changes the Terms."
       saveLabel={`Log ${kind}`}
     >
       <FormProvider {...form}>

@@ -11,6 +11,7 @@ import FileText from 'lucide-react-native/icons/file-text'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import {
   Button,
   Choices,
@@ -40,19 +41,13 @@ const unacceptedStatuses = [
 
 function DeleteOfferSheet({ offer }: { offer: Offer }): ReactElement {
   const remove = useDealAction(deleteOffer)
-  const { closeAll } = useSheets()
-  async function confirm(): Promise<{ ok: boolean }> {
-    const outcome = await remove({ offerId: offer.id })
-    if (outcome.ok) closeAll()
-    return outcome
-  }
   return (
     <ConfirmSheet
       destructive
       title={`Delete this ${offer.kind}`}
       text="Delete it only if it was logged by mistake. The Terms do not change."
       confirmLabel={`Delete ${offer.kind}`}
-      onConfirm={confirm}
+      onConfirm={() => remove({ offerId: offer.id })}
     />
   )
 }
@@ -64,13 +59,7 @@ export function OfferSheet({ offerId }: { offerId: string }): ReactElement {
   const { openDocument } = useDealLinks()
   const setStatus = useDealAction(setOfferStatus)
   const offer = deal.offers.find(({ id }) => id === offerId)
-  if (!offer) {
-    return (
-      <Sheet title="Not found">
-        <Text>This offer is no longer here.</Text>
-      </Sheet>
-    )
-  }
+  if (!offer) return <ClosesItself />
 
   const { kind, status, documentId, expiresOn, notes } = offer
   const { nameOf } = wordingOf(deal)
@@ -117,7 +106,7 @@ export function OfferSheet({ offerId }: { offerId: string }): ReactElement {
           )}
         </Inline>
       </Inline>
-      <TermChangesGroup title={kind === 'offer' ? 'Offers' : 'Changes'} changes={changed} />
+      <TermChangesGroup title={kind === 'offer' ? 'Proposes' : 'Changes'} changes={changed} />
       <TermChangesGroup title="Keeps" changes={kept} />
       {notes ? <Text selectable>{notes}</Text> : null}
       {expiresOn && <Text variant="small">{`Open through ${formatDate(expiresOn, 'full')}.`}</Text>}
