@@ -1,5 +1,6 @@
 import { button, choice, field, fill, openTab, section, sheet, startApp } from './steps/app'
 import { addProperty } from './steps/deals'
+import { enterTerms } from './steps/terms'
 import { checkScreen } from './support/screens'
 import { expect, test } from './support/test'
 
@@ -131,4 +132,20 @@ test('a second tab says that the app is open elsewhere, and takes over once it i
   await page.close()
   await button(second, 'Try again').click()
   await expect(second.getByText('No properties yet')).toBeVisible()
+})
+
+test('the list keeps its search through a long stay in a deal, and shows what changed', async ({
+  page,
+}) => {
+  await page.clock.install()
+  await startApp(page)
+  await addProperty(page)
+  await button(page, 'Back').click()
+  await page.getByRole('searchbox').fill('alder')
+  await button(page, /12 Alder Lane/).click()
+  await page.clock.fastForward('05:00')
+  await enterTerms(page, { Price: '412k' })
+  await button(page, 'Back').click()
+  await expect(button(page, /\$412,000.*12 Alder Lane/)).toBeVisible()
+  await expect(page.getByRole('searchbox')).toHaveValue('alder')
 })

@@ -1,6 +1,6 @@
 import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite'
 import {
-  CompiledQuery,
+  type CompiledQuery,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -26,9 +26,6 @@ function queuedDriver(sqlite: SQLiteDatabase): Driver {
       throw new Error('expo-sqlite queries are not streamed.')
     },
   }
-  const run = async (sql: string): Promise<void> => {
-    await connection.executeQuery(CompiledQuery.raw(sql))
-  }
 
   return {
     init: () => Promise.resolve(),
@@ -43,11 +40,11 @@ function queuedDriver(sqlite: SQLiteDatabase): Driver {
         )
       }),
     releaseConnection: () => Promise.resolve(release()),
-    beginTransaction: () => run('BEGIN IMMEDIATE'),
-    commitTransaction: () => run('COMMIT'),
+    beginTransaction: () => sqlite.execAsync('BEGIN IMMEDIATE'),
+    commitTransaction: () => sqlite.execAsync('COMMIT'),
     // A full disk ends the transaction by itself, and a second rollback would hide that cause.
     rollbackTransaction: async () => {
-      if (await sqlite.isInTransactionAsync()) await run('ROLLBACK')
+      if (await sqlite.isInTransactionAsync()) await sqlite.execAsync('ROLLBACK')
     },
     destroy: () => sqlite.closeAsync(),
   }

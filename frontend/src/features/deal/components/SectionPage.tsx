@@ -11,6 +11,7 @@ import { InspectionSection } from '@/features/inspection'
 import { OverviewSection } from '@/features/overview'
 import { RepairsSection } from '@/features/repairs'
 import { TermsSection } from '@/features/terms'
+import { InView } from '@/features/workspace'
 
 // Made once, so that React skips a section unless a context that it reads has changed.
 const contents: Record<Section, ReactElement> = {
@@ -52,7 +53,7 @@ export const SectionPage = memo(function SectionPage({
       style={{ flex: 1 }}
     >
       <DealContext value={isCurrent ? deal : laggingDeal}>
-        {isMounted && contents[section]}
+        <InView value={isCurrent}>{isMounted && contents[section]}</InView>
       </DealContext>
     </Inert>
   )

@@ -8,6 +8,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, Inert, Tappable, Text } from '@/components/ui'
+import { InView } from '@/features/workspace'
 import { makeStyles, size, space } from '@/theme'
 
 const tabs = [
@@ -51,9 +52,10 @@ function TabBar({ current, onChoose }: TabBarProps): ReactElement {
 }
 
 function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused()
   return (
-    <Inert when={!useIsFocused()} style={{ flex: 1 }}>
-      {children}
+    <Inert when={!isFocused} style={{ flex: 1 }}>
+      <InView value={isFocused}>{children}</InView>
     </Inert>
   )
 }

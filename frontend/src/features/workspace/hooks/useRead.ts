@@ -1,15 +1,13 @@
 import type { Change, RecordType } from '@deal-workspace/shared'
-import {
-  keepPreviousData,
-  useQuery,
-  type QueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query'
-import { useState } from 'react'
+import { hashKey, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { createContext, use, useState } from 'react'
 import type { WorkspaceStore } from '@/database'
 import { useOpenWorkspace } from './useWorkspace'
 
 const PAGE_SIZE = 50
+
+/** False in a hidden tab or section, whose reads catch up when it shows, so that no write waits on them. */
+export const InView = createContext(true)
 
 type Dependencies = {
   /** The record types whose changes make the answer stale. Left out, any does. */
@@ -30,11 +28,15 @@ export function useRead<Data>(
   load: (store: WorkspaceStore) => Promise<Data>,
 ): UseQueryResult<Data> {
   const open = useOpenWorkspace()
+  const queryKey = [open.key, ...key]
   return useQuery({
-    queryKey: [open.key, ...key],
+    queryKey,
     queryFn: () => load(open.store),
     meta: { dependencies: { reads, transactionId } satisfies Dependencies },
-    placeholderData: keepsPrevious ? keepPreviousData : undefined,
+    subscribed: use(InView),
+    // A hidden screen's answer can leave the cache. Showing it again keeps the screen's place.
+    placeholderData: (data, last) =>
+      keepsPrevious || last?.queryHash === hashKey(queryKey) ? data : undefined,
   })
 }
 
