@@ -149,3 +149,28 @@ test('the list keeps its search through a long stay in a deal, and shows what ch
   await expect(button(page, /\$412,000.*12 Alder Lane/)).toBeVisible()
   await expect(page.getByRole('searchbox')).toHaveValue('alder')
 })
+
+test('a failed write says so, keeps the form and changes nothing', async ({ page }) => {
+  await startApp(page)
+  // SQLite's worker rejects the trail's insert once, after the property's own rows are written.
+  await page.evaluate(() => {
+    const send = Worker.prototype.postMessage
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source?.includes('INSERT INTO "activityEntry"')) {
+        Worker.prototype.postMessage = send
+        message.data.source = 'INSERT INTO nowhere VALUES (1)'
+      }
+      send.call(this, message)
+    }
+  })
+  await button(page, 'Add property').click()
+  await fill(page, { 'Street address': '12 Alder Lane' })
+  await button(page, 'Save property').click()
+  await expect(sheet(page).getByRole('alert')).toContainText(
+    'could not be saved, and nothing was changed',
+  )
+
+  await button(page, 'Save property').click()
+  await button(page, 'Back').click()
+  await expect(button(page, /12 Alder Lane/)).toHaveCount(1)
+})
