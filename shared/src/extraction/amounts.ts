@@ -5,7 +5,7 @@ import { statementJudge, type TermWording } from './statement'
 import { confidence, type Reading, type SuggestionTarget } from './targets'
 
 // Without a currency sign, only commas or cents tell an amount from a row number or a postcode.
-const FIGURE = String.raw`(?:(?:\b(?:US|CA?|AU?))?[$£]|\b(?:USD|CAD|AUD|GBP))\s?\d[\d,]{0,14}(?<!,)(?:\.\d{1,3})?(?:\s?(?:k|m|million)\b)?|(?<![\d,.#/])(?:\d{1,3}(?:,\d{3}){1,3}(?:\.\d\d)?|\d{3,9}\.\d\d)`
+const FIGURE = String.raw`(?:(?:\b(?:US|CA?|AU?))?[$£]|\b(?:USD|CAD|AUD|GBP))\s?\d[\d,]{0,14}(?<!,)(?:\.\d{1,3})?(?:\s?(?:k|m|million)\b)?|(?<![\d,.#/])(?:\d{1,3}(?:,\d{3}){1,3}(?:\.\d\d)?|\d{3,9}\.\d\d|(?<=:\s)[1-9]\d{1,5}00)`
 const SPELLED = String.raw`(${NUMBER_IN_WORDS})(?: (?:and|&) (?:\d\d|no|xx)/100(?:ths)?)?(?: (?:U\.?S\.? )?(?:dollars|pounds))?(?: and (?:no|zero|\d\d/100)(?: cents)?)?[\s,]{0,2}\(? ?`
 const AMOUNT = wording(String.raw`(?:${SPELLED})?(${FIGURE})(?![\d%/]|[.,]\d)`)
 
@@ -30,6 +30,7 @@ const terms: TermWording[] = [
     name: PRICE + '(?: of property)?',
     leadIn: String.raw`${PROMISES} (?:buy|purchase|sell(?: and convey)?)(?: and ${BUYER} ${PROMISES} (?:buy|purchase))? (?:the|said) (?:property|premises|home)(?: (?:located )?at [^$£;]{5,70}?)?(?: (?:to|from) (?:${BUYER}|${SELLER}))? for(?: (?:a|the) (?:total )?price of)?`,
     followedBy: `${definedAs(PRICE)}|${CLOSE_ASIDE}as the (?:${PRICE})`,
+    captionAfter: '(?:full |total )?purchase price',
   },
   {
     target: 'terms.price',
@@ -39,7 +40,8 @@ const terms: TermWording[] = [
   {
     target: 'terms.earnestMoney',
     name: `(?:amount of )?${EARNEST}${HELD}`,
-    followedBy: String.raw`${definedAs(EARNEST)}|${CLOSE_ASIDE}(?:(?:with|to|by|into) [^$£;()\d]{3,50} as|as|in) (?:an? |the )?${EARNEST}\b| (?:earnest money|EMD)\b(?![^\S\n]{0,2}[:$\d])`,
+    followedBy: String.raw`${definedAs(EARNEST)}|${CLOSE_ASIDE}(?:(?:with|to|by|into) [^$£;()\d]{3,50} as|as|in) (?:an? |the )?${EARNEST}\b`,
+    captionAfter: 'earnest money(?: deposit)?|EMD',
   },
   {
     target: 'terms.earnestMoney',
@@ -49,8 +51,8 @@ const terms: TermWording[] = [
   },
   {
     target: 'terms.loanAmount',
-    name: String.raw`(?:(?:total|first|new) )?(?:loan|mortgage) amount|principal amount of (?:the )?(?:new )?loans?|amount of (?:the )?(?:new )?(?:loan|mortgage)`,
-    leadIn: String.raw`(?:obtain(?:ing)?|secur(?:e|ing)|for|by|with) an? ${LOAN_KIND}(?:mortgage loan|mortgage|loan)(?= (?:of|in|for) )(?: of| for)?|a first mortgage loan(?= in )|sum of (?:all )?financing described in[^$£\d]{0,200}`,
+    name: String.raw`(?:(?:total|first|new) )?(?:loan|mortgage) amount|principal amount of (?:the )?(?:new )?loans?|amount of (?:the )?(?:new )?(?:loan|mortgage)|loan amount\(s\): first|new loan(?=\t)`,
+    leadIn: String.raw`(?:obtain(?:ing)?|secur(?:e|ing)|for|by|with) an? ${LOAN_KIND}(?:mortgage loan|mortgage|loan)(?= (?:of|in|for) )(?: of| for)?|a first mortgage loan(?= in )|(?:obtain|secur)(?:e|ing)? ${LOAN_KIND}financing(?= in )|sum of (?:all )?financing described in[^$£\d]{0,200}`,
   },
   {
     target: 'terms.concessions',

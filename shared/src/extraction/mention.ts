@@ -61,7 +61,7 @@ export function isUnticked(lead: string): boolean {
 }
 
 const SUPPOSING = wording(
-  String.raw`\b(?:if|unless|should|whether|in (?:the )?event|in case|suppose|assum(?:e|es|ing)|example|for instance|e\.g|such as|typical(?:ly)?|usually|previous(?:ly)?|originally|rejected)\b`,
+  String.raw`\b(?:if|unless|should|whether|in (?:the )?event|in case|suppose|assum(?:e|es|ing)|example|for instance|e\.g|such as|typical(?:ly)?|usually|previous(?:ly)?|originally|rejected|waives?|waived)\b`,
 )
 
 /** Whether a sentence that begins this way supposes or recalls something, rather than agrees it. */

@@ -12,7 +12,7 @@ const PERIOD = wording(
 const OWN_HOME = String.raw`(?:the )?(?:buyer's|purchaser's|their|his|her) (?:current |existing |present )?(?:home|property|residence|house)`
 const topics: Record<Contingency, { name: string; subject: string }> = {
   inspection: {
-    name: '(?:(?:home|property|general) )?inspections?|due diligence|investigation',
+    name: '(?:(?:home|property|general) )?inspections?|due diligence|investigation(?: of property)?',
     subject: String.raw`inspect(?:ions?|ed)?\b|due diligence`,
   },
   financing: {
@@ -38,13 +38,13 @@ const judge = statementJudge(
       return {
         target: `terms.contingencies.${type}` as const,
         name: `${period}|(?:${topics[type].name}) deadline`,
-        leadIn: `(?:${period})"?\\)? (?:(?:shall|will) )?(?:expires?|ends?|lasts?|runs?(?: for)?|be removed|is removed)`,
+        leadIn: `(?:^|\n)(?:\\w{1,2}[.)] )?(?:${period}): buyer (?:has|shall have)|(?:${period})"?\\)? (?:(?:shall|will) )?(?:expires?|ends?|lasts?|runs?(?: for)?|be removed|is removed)`,
         followedBy: String.raw` (?:${period})\b(?![^\S\n]?[:\d])(?<![\n\t].{0,40})|${COUNTED},? ?\((?:the )?"?(?:${period})"?\)`,
       }
     }),
     ...(['inspection', 'financing', 'appraisal'] as const).map((type) => ({
       target: `terms.contingencies.${type}` as const,
-      name: type,
+      name: type === 'financing' ? 'financing|loan\\(s\\)' : topics[type].name,
       needsPrice: true,
     })),
     // Texas has no inspection contingency. Its buyers inspect during the option period.
@@ -72,11 +72,14 @@ const IN_ORDER_TO = wording(
   String.raw`^${COUNTED},? (?:(?:in|within) which )?to ((?:conduct|complete|perform|obtain|secure|have|inspect|sell)\b[^;,]{0,70})`,
 )
 const BUYER_MAY = wording(
-  String.raw`\b(?:buyer|purchaser)s? (?:shall|will|may|must)(?:, [^,]{1,40},)? ((?:conduct|complete|perform|obtain|secure|have|inspect)\b[^;]{0,120}) within $`,
+  String.raw`\b(?:buyer|purchaser)s? (?:(?:has|shall have) the right to|shall|will|may|must)(?:, [^,]{1,40},)? ((?:conduct|complete|perform|obtain|secure|have|inspect|deliver an? (?:written )?(?:loan|mortgage) commitment)\b[^;]{0,120}) within $`,
 )
 /** Steps on the way to a contingency have short periods of their own. */
 const ANOTHER_STEP = wording(
   String.raw`\b(?:appl(?:y|ication)|pre-?(?:approv|qualif)|repair|respon|order|re-?inspect|walk|lead|radon|termite|pest|septic|well\b|survey|title|insurance|documents|proof|cop(?:y|ies))`,
+)
+const ANOTHER_PERIOD = wording(
+  String.raw`\b(?:paint|radon|termite|pest|septic|well|sewer|title)\b[^\n:]{0,30}[^\n]{0,25}$`,
 )
 const subjects = contingencies.map((type) => ({
   type,
@@ -106,6 +109,8 @@ export function readPeriods(page: string): Reading[] {
     if (days === 0 || !daysField.safeParse(days).success) return []
     if (repeated && Number(repeated) !== days) return []
     if (COUNTED_OTHERWISE.test(after) || A_DEFAULT.test(before)) return []
+
+    if (ANOTHER_PERIOD.test(before)) return []
 
     const named = judge(mention)
     return (named.length > 0 ? named : judgePurpose(mention)).map((statement) => ({

@@ -10,6 +10,8 @@ export interface TermWording {
   leadIn?: string
   /** Words that follow the value: "… as earnest money". */
   followedBy?: string
+  /** A name that follows a value which opens its row: "$5,000 Earnest money". */
+  captionAfter?: string
   needsPrice?: boolean
   /** Caps the confidence of loose wording. */
   atMost?: number
@@ -26,10 +28,17 @@ const VERB = String.raw`(?:is(?: to be)?|are|(?:shall|will|to) be|equals|of)`
 
 // A name that follows any other word is part of a longer one: "list price", "pet deposit".
 const STARTS_A_NAME = wording(
-  String.raw`(?:^|[\n\t]|[^a-z\s%'/&-] ?| - |\b(?:the|an?|this|said|for|with|and|pay|deliver|deposit|tender|submit|provide|paid|new|revised|amended|(?:buyer|purchaser)'s|days) )$`,
+  String.raw`(?:^|[\n\t]|[^a-z\s%'/&-] ?| - |\b(?:the|an?|this|said|for|with|and|pay|deliver|deposit|tender|submit|provide|paid|new|revised|amended|(?:buyer|purchaser)'s|days|proposed|estimated|agreement|summary|terms) )$`,
 )
 const PART_OF_SOMETHING = wording(
   String.raw`(?:\b(?:of|to|towards?|from|against|than|above|below|over|under|between|exceeds?|in|on|after|before|by|plus|no|not)(?: (?:the|an?|this|said))?|\b(?:additional|second|further|increased|remaining|balance|excess|original|prior|former|maximum|minimum|max|min|security|list(?:ing)?|asking|previous|last|old|net|average|median|suggested|comparable|existing|adjusted)\)?) $`,
+)
+
+const OPENS_A_PHRASE = wording(
+  String.raw`(?:(?:^|\n)(?:\W{0,2}\w[.)] )?|\b(?:an?|the|with|and|deposit|deliver|pay) )$`,
+)
+const ANOTHER_DEAL = wording(
+  String.raw`\b(?:buyer|purchaser)'s (?:current |existing |other )?(?:property|home|residence) (?:at|located|has|is)\b[^\n]*$`,
 )
 
 export type Statement = Pick<Reading, 'target' | 'confidence' | 'amends' | 'needsPrice'>
@@ -39,7 +48,8 @@ function judgeName(named: RegExpExecArray, { before, after }: Mention): Verdict 
   const lead = before.slice(0, named.index)
   const [whole, name = '', link = ''] = named
   const opensCell = /(?:^|[\n\t])(?:\W{0,3}\w{1,3}[.)]? )?$/.test(lead) && /^[A-Z]/.test(name)
-  const isCaption = /^[A-Z]\S*\s/.test(name) && link.includes(':')
+  // Where rows have run together, only a capital and a colon show that another begins.
+  const isCaption = /^[A-Z]\S*\s/.test(name) && link.includes(':') && lastLine(lead).includes(':')
   if (!STARTS_A_NAME.test(lead) && !isCaption) return null
   // A title above a row is not part of the row's name, but a wrapped sentence is.
   const wraps = /\b(?:of|the|additional) ?\n$/i.test(lead)
@@ -69,22 +79,28 @@ export function statementJudge(
   terms: TermWording[],
   approach: string,
 ): (mention: Mention) => Statement[] {
-  const close = String.raw`(?: ?[:=-])?(?: ${approach})?[\s:("-]{0,4}$`
+  const close = String.raw`(?: ?[:=-])?(?: ${approach}${ASIDE})?[\s:("-]{0,4}$`
   const link = String.raw`"?\)?${ASIDE}${WHOSE}${ASIDE}(?: ?:)?(?: (?:${CHANGED}|(?:from [^;]{4,70}? )?(?:to|until)|${VERB}))?${close}`
-  const rules = terms.map(({ name, leadIn, followedBy, ...term }) => ({
+  const rules = terms.map(({ name, leadIn, followedBy, captionAfter, ...term }) => ({
     ...term,
     name: name && wording(String.raw`\b(${name})(${link})`),
     leadIn: leadIn && wording(String.raw`\b(?:${leadIn})${close}`),
     followedBy: followedBy && wording(`^(?:${followedBy})`),
+    captionAfter:
+      captionAfter && wording(String.raw`^[^\S\n](?:${captionAfter})\b(?![^\S\n]{0,2}[:$£\d])`),
   }))
 
   return (mention) => {
     const { before, after } = mention
-    return rules.flatMap(({ target, name, leadIn, followedBy, needsPrice, atMost = 1 }) => {
+    if (ANOTHER_DEAL.test(before)) return []
+    return rules.flatMap((rule) => {
+      const { target, name, leadIn, followedBy, captionAfter, needsPrice, atMost = 1 } = rule
       const named = name ? name.exec(before) : null
       const led = leadIn ? leadIn.exec(before) : null
+      const isCaptioned = captionAfter && captionAfter.test(after) && OPENS_A_PHRASE.test(before)
       const isWorded =
-        (led || (followedBy && followedBy.test(after))) && !isUnticked(before.slice(0, led?.index))
+        (led || isCaptioned || (followedBy && followedBy.test(after))) &&
+        !isUnticked(before.slice(0, led?.index))
       const verdict =
         (named && judgeName(named, mention)) ??
         (isWorded && !isSupposed(before) ? { confidence: confidence.stated } : null)

@@ -29,6 +29,12 @@ describe('amounts', () => {
     ['Buyer shall pay a purchase price of USD 1,250,000.', { price: '1250000' }],
     ['The Purchase Price is hereby reduced from $412,000 to $405,500.', { price: '405500' }],
     ['The parties agree to reduce the sales price to $405,500.', { price: '405500' }],
+    ['Purchase price: 412000', { price: '412000' }],
+    [
+      '$ 412,000.00 Full Purchase Price\n$ 5,000.00 Earnest Money\n$ 77,400.00 Down payment',
+      { price: '412000', earnestMoney: '5000' },
+    ],
+    ['Sale price: $412,000\nUtility Deposit Amount: $200', { price: '412000' }],
     ['Earnest money: $5,000', { earnestMoney: '5000' }],
     ['Earnest Money Deposit (EMD)\t$5,000.00', { earnestMoney: '5000' }],
     [
@@ -69,6 +75,8 @@ describe('amounts', () => {
 
   it.each([
     'List price: $425,000',
+    'Down payment $80,000 Earnest money held by the broker',
+    'Buyer’s property at 1 Elm Street has a sale price of $300,000.',
     'Original Purchase Price: $300,000',
     'Balance of Purchase Price: $77,400',
     'Cash portion of Sales Price payable at closing\t$82,400',
@@ -134,6 +142,7 @@ describe('dates', () => {
 
   it.each([
     'Date issued 2/15/2025',
+    'Bid Closing Date: 4/1/2025',
     'Closing date: February 30, 2025',
     'Closing date: Friday, March 13, 2025',
     'Closing date: ________, 20__\nPrinted 11/04/2024',
@@ -151,6 +160,8 @@ describe('dates', () => {
 
 describe('contingency periods', () => {
   it.each([
+    ['Buyer has the right to inspect the home within 9 days.', { inspection: '9' }],
+    ['Inspection Contingency: Buyer shall have 10 days from acceptance.', { inspection: '10' }],
     ['Inspection contingency: 10 days', { inspection: '10' }],
     [
       'Inspection period: 10 days\nFinancing contingency: 21 days\nAppraisal contingency: 17 days',
@@ -200,6 +211,8 @@ describe('contingency periods', () => {
     'Purchase price: $________\nThe inspection period is 10 days.',
     'Inspection period: ten (15) days',
     'Inspection period: 400 days',
+    'Buyer waives the 10-day inspection period.',
+    'Lead-Based Paint Inspection Period: 10 days',
     'The financing contingency expires 5 days before closing.',
     'The inspection period is extended by 5 days.',
     'Buyer shall apply for a loan within 5 days after acceptance.',
