@@ -4,10 +4,10 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
 import { useState, type ReactElement } from 'react'
+import { FilterBar } from '@/components/FilterBar'
 import { routes } from '@/components/navigation'
 import {
   Button,
-  Choices,
   choicesFrom,
   EmptyState,
   Fab,
@@ -17,13 +17,10 @@ import {
   RowCard,
   Screen,
   ScreenHeader,
-  SearchField,
-  Stack,
   useSheets,
 } from '@/components/ui'
 import { listPeople, listRolesInUse, type PeopleFilter } from '@/database'
 import { useGrowingList, useRead } from '@/features/workspace'
-import { space } from '@/theme'
 import { CallButton, PersonRow } from './PersonRow'
 import { NewPersonSheet } from './PersonSheets'
 
@@ -44,20 +41,15 @@ function Directory({ roles }: { roles: readonly PersonRole[] }): ReactElement {
 
   return (
     <>
-      <Stack gap="xs" style={{ paddingHorizontal: space.md }}>
-        <SearchField
-          label="Search people"
-          value={filter.search}
-          onChange={(search) => setFilter({ ...filter, search })}
-        />
-        <Choices<PersonRole | null>
-          scrolls
-          label="Role"
-          choices={[{ value: null, label: 'All' }, ...roleChoices]}
-          value={filter.role}
-          onChange={(role) => setFilter({ ...filter, role })}
-        />
-      </Stack>
+      <FilterBar<PersonRole>
+        searchLabel="Search people"
+        search={filter.search}
+        onSearch={(search) => setFilter({ ...filter, search })}
+        label="Role"
+        choices={roleChoices}
+        value={filter.role}
+        onChange={(role) => setFilter({ ...filter, role })}
+      />
       <Loaded query={query}>
         {(people) => (
           <ListPage
