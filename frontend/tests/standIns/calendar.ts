@@ -129,7 +129,7 @@ const mockModule = {
   },
 }
 
-jest.mock('../../../node_modules/expo-calendar/build/ExpoCalendar', () => mockModule)
+jest.mock('../../../node_modules/expo-calendar/src/ExpoCalendar', () => mockModule)
 
 export const resetCalendar = () => void Object.assign(phoneCalendar, untouched())
 

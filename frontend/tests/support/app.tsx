@@ -24,12 +24,13 @@ export async function openTab(name: string) {
   await screen.findByRole('tab', { name, selected: true })
 }
 
-const launch = (initialUrl = '/') => renderRouter(join(__dirname, '../../src/app'), { initialUrl })
+export const launchApp = (initialUrl = '/') =>
+  renderRouter(join(__dirname, '../../src/app'), { initialUrl })
 
 /** Opens a fresh install on the real routes and goes through onboarding. */
 export async function startApp({ now }: { now?: string } = {}) {
   if (now) setClock(now)
-  launch()
+  launchApp()
   await tap('Use on this device')
   await see('No properties yet')
 }
@@ -42,7 +43,7 @@ export function quitApp() {
 
 export function restartApp(url?: string) {
   quitApp()
-  launch(url)
+  launchApp(url)
 }
 
 /** Leaves for another app, such as Settings, and comes back. */

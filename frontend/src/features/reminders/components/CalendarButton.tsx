@@ -39,7 +39,6 @@ export function CalendarButton({ deadlines, ...look }: CalendarButtonProps): Rea
         {...look}
         icon={CalendarOff}
         label="Enable in Settings"
-        spokenLabel="Calendar: Enable in Settings"
         onPress={calendar.openSettings}
       />
     )
