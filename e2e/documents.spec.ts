@@ -19,6 +19,7 @@ import {
   pdfFile,
   readDocument,
 } from './steps/documents'
+import { addFinding } from './steps/inspection'
 import { checkScreen } from './support/screens'
 import { sha256, shareOut, storedFiles } from './support/storedFiles'
 import { expect, test } from './support/test'
@@ -164,4 +165,45 @@ test('a locked PDF is stored, and the reader asks for its password', async ({ pa
   await expect(page.getByText('Payoff letter, sheet 1')).toBeInViewport()
   await button(page, 'Back').click()
   await expect(documentRow(page, 'Payoff letter')).toContainText('3 pages')
+})
+
+test('a document lists what cites it, and stays with its property', async ({ page }) => {
+  const report = await makePdf(6)
+  await importPdf(page, report)
+  await readDocument(page, 'Inspection report')
+  await goToPage(page, 4)
+  await addFinding(page, { title: 'Cracked flue', severity: 'Safety' })
+  await button(page, 'Document details').click()
+  await expect(sheet(page).getByRole('group', { name: 'Cited by' })).toContainText(
+    'Cracked flueFinding · page 4',
+  )
+  await button(page, 'Close').click()
+  await button(page, 'Back').click()
+  const firstDeal = page.url()
+
+  await openTab(page, 'Overview')
+  await button(page, 'Add another deal').click()
+  await button(page, 'Start deal').click()
+  await expect(button(page, /^Buyer side/)).toBeVisible()
+  await openTab(page, 'Documents')
+  await button(page, /^Attach from this property/).click()
+  await checkScreen(page, 'documents-earlier')
+  await button(page, 'Attach Inspection report').click()
+  await expect(documentRow(page, 'Inspection report')).toBeVisible()
+  await expect(button(page, /^Attach from this property/)).toBeHidden()
+  const secondDeal = page.url()
+
+  await page.goto(firstDeal)
+  await button(page, 'Details of Inspection report').click()
+  await button(page, 'Delete document').click()
+  await expect(sheet(page)).toContainText('These stay, and lose their linkCracked flue')
+  await checkScreen(page, 'document-delete')
+  await button(page, 'Delete').click()
+  await openTab(page, 'Inspection')
+  await expect(section(page)).toContainText('Cracked flue')
+  await expect(section(page)).not.toContainText('Inspection report')
+
+  await page.goto(secondDeal)
+  await readDocument(page, 'Inspection report')
+  expect((await shareOut(page)).hash).toBe(sha256(report.buffer))
 })

@@ -1,1 +1,2 @@
+export { prepareToCount } from './countPages'
 export * from './storePdf'

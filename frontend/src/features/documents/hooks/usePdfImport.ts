@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { messageOf } from '@/components/ui'
 import { useDealPlace } from '@/features/current-deal'
 import { useOpenWorkspace } from '@/features/workspace'
-import { storePickedPdf, type PdfOutcome } from '@/services/pdf'
+import { prepareToCount, storePickedPdf, type PdfOutcome } from '@/services/pdf'
 import { pickFiles } from '@/services/picker'
 
 export interface PdfImport {
@@ -28,6 +28,8 @@ export function usePdfImport({ multiple, category }: PdfImportOptions): PdfImpor
 
   async function start(): Promise<PdfOutcome[]> {
     const finished: PdfOutcome[] = []
+    // The parser loads while the user is choosing. If it fails to, the import says so.
+    prepareToCount().catch(() => undefined)
     try {
       const files = await pickFiles({ types: ['application/pdf'], multiple })
       for (const file of files) {
