@@ -4,21 +4,18 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
 import {
   Button,
-  Choices,
   EmptyState,
   Fab,
+  ListFilters,
   ListPage,
   Loaded,
   Screen,
   ScreenHeader,
-  SearchField,
-  Stack,
   useSheets,
 } from '@/components/ui'
 import { countDealsByStage, listDealCards, type DealFilter } from '@/database'
 import { NewPropertySheet } from '@/features/properties'
 import { useGrowingList, useNow, useRead, useWorkspace } from '@/features/workspace'
-import { space } from '@/theme'
 import { DealListCard } from './DealListCard'
 import { NoDealsYet } from './NoDealsYet'
 
@@ -39,20 +36,19 @@ function DealList({ counts }: { counts: Partial<Record<Stage, number>> }): React
 
   return (
     <>
-      <Stack gap="xs" style={{ paddingHorizontal: space.md }}>
-        <SearchField
-          label="Search address or person"
-          value={filter.search}
-          onChange={(search) => setFilter({ ...filter, search })}
-        />
-        <Choices<Stage | null>
-          scrolls
-          label="Stage"
-          choices={[{ value: null, label: 'All' }, ...stageChoices]}
-          value={filter.stage}
-          onChange={(stage) => setFilter({ ...filter, stage })}
-        />
-      </Stack>
+      <ListFilters<Stage>
+        search={{
+          label: 'Search address or person',
+          value: filter.search,
+          onChange: (search) => setFilter({ ...filter, search }),
+        }}
+        pills={{
+          label: 'Stage',
+          choices: stageChoices,
+          value: filter.stage,
+          onChange: (stage) => setFilter({ ...filter, stage }),
+        }}
+      />
       <Loaded query={query}>
         {(cards) => (
           <ListPage

@@ -11,6 +11,7 @@ import {
   choicesFrom,
   EmptyState,
   Fab,
+  ListFilters,
   ListPage,
   Loaded,
   Page,
