@@ -91,7 +91,7 @@ export function TextField({ label, hint, error, ...input }: TextFieldProps): Rea
 
 const LONGEST_SEARCH = 200
 
-export interface SearchFieldProps {
+interface SearchFieldProps {
   label: string
   value: string
   onChange(text: string): void

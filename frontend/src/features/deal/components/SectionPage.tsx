@@ -1,5 +1,5 @@
 import { sectionLabels, type Section } from '@deal-workspace/shared'
-import { memo, useDeferredValue, useState, type ReactElement } from 'react'
+import { memo, useEffect, useState, type ReactElement } from 'react'
 import { Inert } from '@/components/ui'
 import { ActivitySection } from '@/features/activity'
 import { BidsSection } from '@/features/bids'
@@ -12,6 +12,8 @@ import { OverviewSection } from '@/features/overview'
 import { RepairsSection } from '@/features/repairs'
 import { TermsSection } from '@/features/terms'
 import { InView } from '@/features/workspace'
+
+const NEIGHBOUR_DELAY_MS = 250
 
 // Made once, so that React skips a section unless a context that it reads has changed.
 const contents: Record<Section, ReactElement> = {
@@ -33,17 +35,24 @@ interface SectionPageProps {
   isNear: boolean
 }
 
-/** A page that is off screen mounts and follows the deal in the background, so taps never wait on it. */
+/**
+ * A page that is off screen keeps the deal as it last saw it, so taps never wait on it. A timer
+ * brings a neighbour up to date: FlashList crashes when a deferred render is interrupted.
+ */
 export const SectionPage = memo(function SectionPage({
   section,
   isCurrent,
   isNear,
 }: SectionPageProps): ReactElement {
   const deal = useDeal()
-  const laggingDeal = useDeferredValue(deal)
-  const isWanted = useDeferredValue(isNear, false) || isCurrent
-  const [isMounted, setMounted] = useState(isWanted)
-  if (isWanted && !isMounted) setMounted(true)
+  const [shown, setShown] = useState(isCurrent ? deal : null)
+  if (isCurrent && shown !== deal) setShown(deal)
+
+  useEffect(() => {
+    if (!isNear) return undefined
+    const timer = setTimeout(() => setShown(deal), NEIGHBOUR_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [deal, isNear])
 
   return (
     <Inert
@@ -52,8 +61,8 @@ export const SectionPage = memo(function SectionPage({
       aria-label={sectionLabels[section]}
       style={{ flex: 1 }}
     >
-      <DealContext value={isCurrent ? deal : laggingDeal}>
-        <InView value={isCurrent}>{isMounted && contents[section]}</InView>
+      <DealContext value={shown}>
+        <InView value={isCurrent}>{shown && contents[section]}</InView>
       </DealContext>
     </Inert>
   )

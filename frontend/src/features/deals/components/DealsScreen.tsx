@@ -2,11 +2,11 @@ import { dealCardSources, keysOf, stageLabels, type Stage } from '@deal-workspac
 import Plus from 'lucide-react-native/icons/plus'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
+import { FilterBar } from '@/components/FilterBar'
 import {
   Button,
   EmptyState,
   Fab,
-  ListFilters,
   ListPage,
   Loaded,
   Screen,
@@ -36,18 +36,14 @@ function DealList({ counts }: { counts: Partial<Record<Stage, number>> }): React
 
   return (
     <>
-      <ListFilters<Stage>
-        search={{
-          label: 'Search address or person',
-          value: filter.search,
-          onChange: (search) => setFilter({ ...filter, search }),
-        }}
-        pills={{
-          label: 'Stage',
-          choices: stageChoices,
-          value: filter.stage,
-          onChange: (stage) => setFilter({ ...filter, stage }),
-        }}
+      <FilterBar<Stage>
+        searchLabel="Search address or person"
+        search={filter.search}
+        onSearch={(search) => setFilter({ ...filter, search })}
+        label="Stage"
+        choices={stageChoices}
+        value={filter.stage}
+        onChange={(stage) => setFilter({ ...filter, stage })}
       />
       <Loaded query={query}>
         {(cards) => (

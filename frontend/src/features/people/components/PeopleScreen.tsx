@@ -11,7 +11,6 @@ import {
   choicesFrom,
   EmptyState,
   Fab,
-  ListFilters,
   ListPage,
   Loaded,
   Page,
