@@ -75,7 +75,7 @@ function ScanOfDeal(): ReactElement {
               )}
               ListHeaderComponent={
                 hasPages ? (
-                  <Text variant="small">Kept on this device until you save or discard them.</Text>
+                  <Text variant="small">You can leave and finish this scan later.</Text>
                 ) : null
               }
               ListEmptyComponent={
