@@ -74,7 +74,7 @@ test('acceptance 4: with calendar permission denied, the button leads to Setting
 test('denied notifications lose nothing, and a tapped reminder opens its deadline', async () => {
   notifications.answer = 'denied'
   await startWithInspectionDeadline()
-  await see('No reminder: notifications are off')
+  await see('Notifications are off')
   await see('Enable in Settings')
   expect(pendingReminders()).toEqual([])
 

@@ -55,7 +55,7 @@ describe('when a reminder rings', () => {
 test.each([
   [{}, {}, 'Reminds Sun Mar 9, 9:00 AM'],
   [{}, { now: '2025-03-09T14:00:00.000Z' }, 'Reminder was due Sun Mar 9, 9:00 AM'],
-  [{}, { isAllowed: false }, 'No reminder: notifications are off'],
+  [{}, { isAllowed: false }, 'Notifications are off'],
   [
     {},
     { fullUntil: '2025-03-08T15:00:00.000Z' },

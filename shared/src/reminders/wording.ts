@@ -37,7 +37,7 @@ export function describeReminder(
   const { date, time } = wallClockAt(fireAt, timeZone)
   const when = `${formatDate(date, 'weekday')}, ${formatTime(time)}`
   if (fireAt <= now) return { state: 'silent', text: `Reminder was due ${when}` }
-  if (!isAllowed) return { state: 'blocked', text: 'No reminder: notifications are off' }
+  if (!isAllowed) return { state: 'blocked', text: 'Notifications are off' }
   const isWaiting = fullUntil !== null && fireAt > fullUntil
   return {
     state: 'coming',

@@ -10,6 +10,7 @@ import { SheetHost, Toasts } from '@/components/ui'
 import { PhotoRecovery } from '@/features/attachments'
 import { OnboardingScreen } from '@/features/onboarding'
 import { RemindersProvider } from '@/features/reminders'
+import { ScanRecovery } from '@/features/scans'
 import { WorkspaceGate } from '@/features/workspace'
 import { useDeviceSettings } from '@/stores/deviceSettings'
 import { darkPalette, fontFiles, lightPalette, ThemeProvider } from '@/theme'
@@ -64,6 +65,7 @@ export function AppRoot(): ReactElement {
                     }}
                   />
                   <PhotoRecovery />
+                  <ScanRecovery />
                 </SheetHost>
               </RemindersProvider>
             </WorkspaceGate>
