@@ -1,5 +1,14 @@
 import 'core-js/actual/array-buffer/transfer-to-fixed-length'
-import 'core-js/actual/iterator'
+// One by one, since the whole set includes `iterator.zip`, which Metro takes for an asset.
+import 'core-js/es/iterator/every'
+import 'core-js/es/iterator/filter'
+import 'core-js/es/iterator/find'
+import 'core-js/es/iterator/flat-map'
+import 'core-js/es/iterator/for-each'
+import 'core-js/es/iterator/map'
+import 'core-js/es/iterator/reduce'
+import 'core-js/es/iterator/some'
+import 'core-js/es/iterator/to-array'
 import 'core-js/actual/set/intersection'
 import 'core-js/actual/url/parse'
 
