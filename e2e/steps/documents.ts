@@ -39,6 +39,7 @@ export async function importPdf(page: Page, file: TestFile | string) {
   const before = await rows.count()
   await chooseFiles(page, file)
   await expect(rows).toHaveCount(before + 1)
+  await expect(button(page, 'Import PDF')).toBeVisible()
 }
 
 export const documentRow = (page: Page, title: string) =>

@@ -1,9 +1,9 @@
 import { describeDocument, findDocuments, type DocumentCategory } from '@deal-workspace/shared'
-import FileUp from 'lucide-react-native/icons/file-up'
 import { useState, type ReactElement } from 'react'
-import { Button, Row, RowCard, SearchField, Sheet, Text, useThisSheet } from '@/components/ui'
+import { Row, RowCard, SearchField, Sheet, Text, useThisSheet } from '@/components/ui'
 import { sectionLooks, useDeal } from '@/features/current-deal'
 import { usePdfImport } from '../hooks/usePdfImport'
+import { ImportButton } from './ImportButton'
 import { ImportReport } from './ImportReport'
 
 const MOST_SHOWN = 20
@@ -39,7 +39,7 @@ export function DocumentPickerSheet({ category, onPick }: DocumentPickerSheetPro
       title="Choose a document"
       tall={isSearchable}
       footer={
-        <Button edits variant="outline" icon={FileUp} label="Import PDF" onPress={importAndPick} />
+        <ImportButton variant="outline" progress={pdfImport.progress} onPress={importAndPick} />
       }
     >
       <ImportReport pdfImport={pdfImport} onOpenExisting={pick} />

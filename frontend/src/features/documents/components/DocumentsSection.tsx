@@ -1,5 +1,4 @@
 import { countOf, findDocuments, holdupOf, type DocumentFilter } from '@deal-workspace/shared'
-import FileUp from 'lucide-react-native/icons/file-up'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
 import { Button, EmptyState, Inline, ListPage, showDone, Stack, useSheets } from '@/components/ui'
@@ -11,6 +10,7 @@ import { DocumentFilters } from './DocumentFilters'
 import { DocumentRow } from './DocumentRow'
 import { DocumentSheet } from './DocumentSheet'
 import { EarlierDocumentsOffer } from './EarlierDocuments'
+import { ImportButton } from './ImportButton'
 import { ImportReport } from './ImportReport'
 
 export function DocumentsSection(): ReactElement {
@@ -37,7 +37,7 @@ export function DocumentsSection(): ReactElement {
   const header = (
     <Stack>
       <Inline wrap>
-        <Button edits grow label="Import PDF" icon={FileUp} onPress={importPdfs} />
+        <ImportButton grow progress={pdfImport.progress} onPress={importPdfs} />
         <ScanButton />
       </Inline>
       <ImportReport pdfImport={pdfImport} onOpenExisting={openDocument} />

@@ -8,7 +8,7 @@ import { pickFiles } from '@/services/picker'
 
 export interface PdfImport {
   /** The file being imported now, counted from 1. */
-  progress: { fileName: string; position: number; total: number } | null
+  progress: { position: number; total: number } | null
   outcomes: readonly PdfOutcome[]
   start(): Promise<PdfOutcome[]>
   dismiss(): void
@@ -34,7 +34,7 @@ export function usePdfImport({ multiple, category }: PdfImportOptions): PdfImpor
       const files = await pickFiles({ types: ['application/pdf'], multiple })
       for (const file of files) {
         setOutcomes([...finished])
-        setProgress({ fileName: file.name, position: finished.length + 1, total: files.length })
+        setProgress({ position: finished.length + 1, total: files.length })
         finished.push(await storePickedPdf(workspace, { transactionId, category }, file))
       }
     } catch (error) {
