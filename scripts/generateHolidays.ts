@@ -1,5 +1,5 @@
 // Writes the bundled holiday table. The dates come from date-holidays
-// (github.com/commenthol/date-holidays), whose data is licensed CC BY-SA 3.0.
+// (github.com/commenthol/date-holidays), whose data is licensed CC BY-SA 4.0.
 import { writeFileSync } from 'node:fs'
 import { isWeekend } from 'date-fns/isWeekend'
 import { parseISO } from 'date-fns/parseISO'
@@ -100,7 +100,7 @@ function holidaysOf(country: Country, year: number): Holiday[] {
 
 const years = Array.from({ length: LAST_YEAR - FIRST_YEAR + 1 }, (_, step) => FIRST_YEAR + step)
 const table = {
-  credit: 'Adapted from date-holidays (github.com/commenthol/date-holidays), CC BY-SA 3.0.',
+  credit: 'Adapted from date-holidays (github.com/commenthol/date-holidays), CC BY-SA 4.0.',
   firstYear: FIRST_YEAR,
   lastYear: LAST_YEAR,
   holidays: Object.fromEntries(

@@ -112,7 +112,7 @@ export function HolidaysSheet(): ReactElement {
         </RowCard>
       )}
       <Text variant="small">
-        {`National holidays are listed for ${holidayYears.first} to ${holidayYears.last}. Adapted from date-holidays, CC BY-SA 3.0.`}
+        {`National holidays are listed for ${holidayYears.first} to ${holidayYears.last}. Adapted from date-holidays, CC BY-SA 4.0.`}
       </Text>
     </Sheet>
   )
