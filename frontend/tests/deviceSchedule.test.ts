@@ -76,7 +76,7 @@ describe('with notifications allowed', () => {
   test('a write neither waits for the device nor fails with it', async () => {
     const { add, start, schedule } = await setUp()
     await start()
-    let fail = (_: Error) => undefined as void
+    let fail!: (error: Error) => void
     const stuck = new Promise<void>((reached) => {
       notifications.beforeScheduling = () =>
         new Promise((_, reject) => {
