@@ -100,7 +100,8 @@ it('keeps a deal whole and its trail complete under any run of actions', () => {
       attempt('deleteProperty', { propertyId, typedAddress: address })
     },
   )
-  fc.assert(property, { seed: 5, numRuns: 14 })
+  // Shrinking a run of hundreds of dependent steps takes minutes. The failure names its action.
+  fc.assert(property, { seed: 5, numRuns: 14, endOnFailure: true })
 
   const everyKind = [...names, 'addProperty', 'deleteProperty'] as const
   expect(everyKind.filter((name) => !succeeded.has(name))).toEqual([])
