@@ -21,17 +21,20 @@ const idsIn = (ids: readonly (string | null | undefined)[]): Sql =>
 function transactionsIn({
   transactionIds = [],
   propertyId,
-  linkedPersonId,
+  linkedPerson,
   countedDeadlines,
 }: Scope): Sql {
   const parts: Sql[] = [sql`SELECT value FROM ${listOf(transactionIds)}`]
   if (propertyId) parts.push(sql`SELECT id FROM "transaction" WHERE propertyId = ${propertyId}`)
   if (countedDeadlines)
     parts.push(sql`SELECT transactionId FROM deadline WHERE status = 'open' AND anchor IS NOT NULL`)
-  for (const { from, field } of linkedPersonId ? personLinks : []) {
-    parts.push(
-      sql`SELECT transactionId FROM ${sql.table(from)} WHERE ${sql.ref(field)} = ${linkedPersonId}`,
-    )
+  if (linkedPerson) {
+    for (const { from, field } of personLinks) {
+      parts.push(sql`SELECT * FROM (
+        SELECT DISTINCT transactionId FROM ${sql.table(from)}
+        WHERE ${sql.ref(field)} = ${linkedPerson.id} LIMIT ${linkedPerson.limit}
+      )`)
+    }
   }
   return union(parts)
 }
@@ -47,7 +50,7 @@ function conditionFor(type: RecordType, scope: Scope): Sql {
       return sql`id IN (SELECT propertyId FROM "transaction" WHERE id IN scoped UNION SELECT ${scope.propertyId ?? null})`
     case 'person':
       return sql`id IN (${union([
-        sql`SELECT value FROM ${idsIn([...(scope.personIds ?? []), scope.linkedPersonId])}`,
+        sql`SELECT value FROM ${idsIn([...(scope.personIds ?? []), scope.linkedPerson?.id])}`,
         ...personLinks.map(
           ({ from, field }) =>
             sql`SELECT ${sql.ref(field)} FROM ${sql.table(from)} WHERE transactionId IN scoped`,

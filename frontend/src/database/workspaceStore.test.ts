@@ -4,6 +4,7 @@ import {
   advanceStage,
   cancelDeal,
   dealFrom,
+  deletePerson,
   deleteProperty,
   saveTerms,
 } from '@deal-workspace/shared'
@@ -119,4 +120,18 @@ test("a deleted property's entries move to the workspace's trail, and no others 
       .map(({ action, targetLabel }) => `${action} ${targetLabel}`),
   ).toEqual(['deleted Gone', 'created Gone'])
   expect(await addresses()).toEqual(['Kept'])
+})
+
+test('a person in many deals cannot be deleted, and the refusal names the first few', async () => {
+  const { id } = await open.run(addPerson, {
+    name: 'Dana Ruiz',
+    role: 'buyer',
+    company: null,
+    email: null,
+    phone: null,
+  })
+  for (let number = 1; number <= 8; number++) await addDeal(`${number} Elm Street`, id)
+  await expect(open.run(deletePerson, { personId: id })).rejects.toThrow(
+    /1 Elm Street.*5 Elm Street \([^)]+\) and other deals\./,
+  )
 })

@@ -15,8 +15,8 @@ export interface Scope {
   transactionIds?: readonly string[]
   /** This property and each of its transactions. */
   propertyId?: string
-  /** This person and each transaction that names them. */
-  linkedPersonId?: string
+  /** This person and, for each kind of link, up to `limit` of the transactions that name them. */
+  linkedPerson?: { id: string; limit: number }
   /** Each transaction with an open deadline that is counted from another date. */
   countedDeadlines?: true
   /** People whom the input names and the deal may not yet. */

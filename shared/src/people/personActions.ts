@@ -2,15 +2,7 @@ import { z } from 'zod'
 import { refuse } from '../actions/refusal'
 import type { Action } from '../actions/types'
 import { personSchema, type Person } from '../records'
-import {
-  bareEmail,
-  countOf,
-  listInWords,
-  tidySpaces,
-  typedField,
-  typedText,
-  understood,
-} from '../values'
+import { bareEmail, listInWords, tidySpaces, typedField, typedText, understood } from '../values'
 import { personDealOf, type PersonDeal } from './personDeals'
 
 const MOST_DEALS_NAMED = 5
@@ -40,12 +32,11 @@ function wordLinks(deals: readonly PersonDeal[]): string {
   const named = deals
     .slice(0, MOST_DEALS_NAMED)
     .map(({ address, parts }) => `${address} (${parts.join('; ')})`)
-  const others = deals.length - named.length
-  return listInWords(others > 0 ? [...named, countOf(others, 'more deal')] : named)
+  return listInWords(deals.length > named.length ? [...named, 'other deals'] : named)
 }
 
 export const deletePerson: Action<{ personId: string }> = {
-  scope: ({ personId }) => ({ linkedPersonId: personId }),
+  scope: ({ personId }) => ({ linkedPerson: { id: personId, limit: MOST_DEALS_NAMED + 1 } }),
   apply(draft, { personId }) {
     const { name } = draft.get('person', personId)
     const linked = draft

@@ -23,7 +23,7 @@ export interface ReminderConditions {
 export interface ReminderWording {
   text: string
   /** `blocked` would ring if the device let it. */
-  state: 'coming' | 'blocked' | 'silent'
+  state: 'coming' | 'silent'
 }
 
 /** When a deadline will remind, or why it will not. */
@@ -37,7 +37,7 @@ export function describeReminder(
   const { date, time } = wallClockAt(fireAt, timeZone)
   const when = `${formatDate(date, 'weekday')}, ${formatTime(time)}`
   if (fireAt <= now) return { state: 'silent', text: `Reminder was due ${when}` }
-  if (!isAllowed) return { state: 'blocked', text: 'Notifications are off' }
+  if (!isAllowed) return { state: 'silent', text: 'Notifications are off' }
   const isWaiting = fullUntil !== null && fireAt > fullUntil
   return {
     state: 'coming',

@@ -15,6 +15,7 @@ import {
 import { useState, type ReactElement } from 'react'
 import { Button, Checkbox, Inline, Row, RowCard, Sheet, Text, useThisSheet } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
+import { DayOffChips } from './DayOffChips'
 import { DaysBox } from './DaysBox'
 
 interface Offer extends DeadlineTemplate {
@@ -62,7 +63,12 @@ function MilestoneRow({ offer, onChange }: MilestoneRowProps): ReactElement {
         )
       }
     >
-      {date && <Text variant="smallStrong">{formatDate(date, 'weekday')}</Text>}
+      {date && (
+        <Inline wrap gap="xs">
+          <Text variant="smallStrong">{formatDate(date, 'weekday')}</Text>
+          <DayOffChips date={date} />
+        </Inline>
+      )}
       {offer.isChosen && error && (
         <Text variant="small" tone="bad" role="alert">
           {error}

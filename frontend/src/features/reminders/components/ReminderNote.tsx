@@ -16,13 +16,10 @@ export function ReminderNote({ deadline }: { deadline: Deadline }): ReactElement
     isAllowed: useScheduleState('permission') === 'granted',
     fullUntil: useScheduleState('fullUntil'),
   })
-  const tone = state === 'blocked' ? 'warning' : 'secondary'
   return (
     <Inline gap="xs">
-      <Icon shape={state === 'coming' ? Bell : BellOff} tone={tone} size={14} />
-      <Text variant="small" tone={tone}>
-        {text}
-      </Text>
+      <Icon shape={state === 'coming' ? Bell : BellOff} size={14} />
+      <Text variant="small">{text}</Text>
     </Inline>
   )
 }
