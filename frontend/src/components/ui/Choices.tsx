@@ -83,6 +83,7 @@ const useStyles = makeStyles((palette) => ({
     minHeight: size.target,
     minWidth: size.target,
     maxWidth: '100%',
+    paddingVertical: space.xs,
     justifyContent: 'center',
   },
   pill: {

@@ -56,11 +56,11 @@ export function ScreenHeader({
     <Inline gap="xs" style={onBack ? styles.innerHeader : styles.topHeader}>
       {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
       <Stack gap="none" grow>
-        <Text variant={onBack ? 'heading' : 'display'} level={1} numberOfLines={2}>
+        <Text variant={onBack ? 'heading' : 'display'} level={1} numberOfLines={2} pinned>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" numberOfLines={1}>
+          <Text variant="small" numberOfLines={1} pinned>
             {subtitle}
           </Text>
         ) : null}

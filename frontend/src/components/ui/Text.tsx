@@ -21,6 +21,8 @@ export interface TextProps extends NativeTextProps {
   /** Makes it a heading: 1 for a screen's title, 2 for what is under it. */
   level?: 1 | 2 | 3
   centered?: boolean
+  /** In a bar or column that cannot grow, so it follows the system's text size only so far. */
+  pinned?: boolean
 }
 
 export function Text({
@@ -28,12 +30,14 @@ export function Text({
   tone,
   level,
   centered,
+  pinned,
   style,
   ...rest
 }: TextProps): ReactElement {
   const color = usePalette()[tone ?? defaultTones[variant]]
   return (
     <NativeText
+      maxFontSizeMultiplier={pinned ? 1.3 : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[
         typeScale[variant],

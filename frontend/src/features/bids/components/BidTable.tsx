@@ -91,11 +91,13 @@ export function BidTable({ request }: { request: BidRequest }): ReactElement {
     <View role="group" aria-label={`Bids for ${request.title}`}>
       {rows.length > 0 && (
         <Inline aria-hidden style={styles.head}>
-          <Text variant="label" style={styles.name}>
+          <Text pinned variant="label" style={styles.name}>
             Contractor
           </Text>
-          <Text variant="label">Amount</Text>
-          <Text variant="label" style={daysColumn}>
+          <Text pinned variant="label">
+            Amount
+          </Text>
+          <Text pinned variant="label" style={daysColumn}>
             Days
           </Text>
         </Inline>

@@ -42,8 +42,8 @@ export const DealListCard = memo(function DealListCard({
         <Text variant="small">{[card.locality, client].filter(Boolean).join(' · ')}</Text>
       </Stack>
       {card.nextDueDate && (
-        <Inline style={styles.next}>
-          <Stack gap="none" grow>
+        <Inline wrap spread style={styles.next}>
+          <Stack gap="none" style={{ flexShrink: 1 }}>
             <Text variant="smallStrong">{card.nextTitle}</Text>
             <Text variant="small">{formatDate(card.nextDueDate, 'weekday')}</Text>
           </Stack>

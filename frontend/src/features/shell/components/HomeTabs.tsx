@@ -40,7 +40,7 @@ function TabBar({ current, onChoose }: TabBarProps): ReactElement {
               style={[styles.tab, route === current && styles.current]}
             >
               <Icon shape={icon} tone={tone} size={22} />
-              <Text variant="chip" tone={tone} maxFontSizeMultiplier={1.4}>
+              <Text variant="chip" tone={tone} pinned>
                 {label}
               </Text>
             </Tappable>

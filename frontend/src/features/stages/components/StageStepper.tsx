@@ -39,11 +39,13 @@ export function StageStepper(): ReactElement {
         ))}
       </Inline>
       <Inline spread wrap>
-        <Text variant="smallStrong" tone={tone}>
+        <Text pinned variant="smallStrong" tone={tone}>
           {stageLabels[stage]}
         </Text>
         <Inline gap="none">
-          <Text variant="small">{next ? `Next: ${stageLabels[next]}` : 'Reopen'}</Text>
+          <Text pinned variant="small">
+            {next ? `Next: ${stageLabels[next]}` : 'Reopen'}
+          </Text>
           <Icon shape={ChevronRight} size={size.smallIcon} />
         </Inline>
       </Inline>

@@ -7,6 +7,7 @@ import {
 } from '@deal-workspace/shared'
 import type { ReactElement, ReactNode } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
+import { useWindowDimensions } from 'react-native'
 import { FormAmount, FormChoice, FormDate, FormText } from '@/components/form'
 import { choicesFrom, Group, Inline, Stack, Text } from '@/components/ui'
 import { useLinkedFinancing } from '../hooks/useLinkedFinancing'
@@ -16,7 +17,12 @@ const financingChoices = [...choicesFrom(financingTypeLabels), { value: null, la
 
 /** Two to a line where they fit. */
 function Half({ children }: { children: ReactNode }): ReactElement {
-  return <Stack style={{ flexGrow: 1, flexBasis: '40%' }}>{children}</Stack>
+  const { fontScale } = useWindowDimensions()
+  return (
+    <Stack style={{ flexGrow: 1, flexBasis: '40%', minWidth: 140 * Math.min(fontScale, 2) }}>
+      {children}
+    </Stack>
+  )
 }
 
 const unit = (text: string): ReactElement => (
