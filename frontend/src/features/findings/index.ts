@@ -1,6 +1,5 @@
 export * from './components/DeleteRecordSheet'
 export * from './components/FindingRows'
 export * from './components/FormFindings'
-export * from './components/GoneSheet'
 export * from './components/SeverityChip'
 export * from './components/RecordTools'

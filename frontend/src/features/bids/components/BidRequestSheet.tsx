@@ -8,9 +8,10 @@ import {
 } from '@deal-workspace/shared'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import { Button, Group, Inline, RowCard, Sheet, Text } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
-import { DeleteRecordSheet, FindingRows, GoneSheet, RecordTools } from '@/features/findings'
+import { DeleteRecordSheet, FindingRows, RecordTools } from '@/features/findings'
 import { useNow } from '@/features/workspace'
 import { useSendRequest } from '../hooks/useSendRequest'
 import { BidTable } from './BidTable'
@@ -23,7 +24,7 @@ export function BidRequestSheet({ bidRequestId }: { bidRequestId: string }): Rea
   const send = useSendRequest()
   const markSent = useDealAction(markRequestSent)
   const request = deal.bidRequests.find(({ id }) => id === bidRequestId)
-  if (!request) return <GoneSheet noun="bid request" />
+  if (!request) return <ClosesItself />
 
   const { title, sentAt, replyBy, findingIds } = request
   const footer = (

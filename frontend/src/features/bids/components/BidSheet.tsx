@@ -9,6 +9,7 @@ import {
 } from '@deal-workspace/shared'
 import User from 'lucide-react-native/icons/user'
 import type { ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import {
   Button,
   Figure,
@@ -21,7 +22,7 @@ import {
   useSheets,
 } from '@/components/ui'
 import { sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
-import { DeleteRecordSheet, FindingRows, GoneSheet, RecordTools } from '@/features/findings'
+import { DeleteRecordSheet, FindingRows, RecordTools } from '@/features/findings'
 import { ApproveSheet, WithdrawSheet } from './ApprovalSheets'
 import { BidFormSheet } from './BidFormSheet'
 import { BidMarks, marksOf } from './BidMarks'
@@ -34,7 +35,7 @@ export function BidSheet({ bidId }: { bidId: string }): ReactElement {
   const request = deal.bidRequests.find(({ id }) => id === bidRequestId)
   const compared = request && compareBids(deal, request).find(({ bid }) => bid.id === bidId)
   const contractor = deal.people.find(({ id }) => id === compared?.bid.contractorId)
-  if (!compared || !contractor) return <GoneSheet noun="bid" />
+  if (!compared || !contractor) return <ClosesItself />
 
   const { bid, leftOut } = compared
   const quote = deal.documents.find(({ id }) => id === bid.documentId)

@@ -14,6 +14,7 @@ import Ban from 'lucide-react-native/icons/ban'
 import Calculator from 'lucide-react-native/icons/calculator'
 import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import {
   Button,
   Card,
@@ -143,9 +144,5 @@ function ShownDeadline({ deadline }: { deadline: Deadline }): ReactElement {
 export function DeadlineSheet({ deadlineId }: { deadlineId: string }): ReactElement {
   const deadline = useDeal().deadlines.find(({ id }) => id === deadlineId)
   if (deadline) return <ShownDeadline deadline={deadline} />
-  return (
-    <Sheet title="Not found">
-      <Text>This deadline is no longer here.</Text>
-    </Sheet>
-  )
+  return <ClosesItself />
 }

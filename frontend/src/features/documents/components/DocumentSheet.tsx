@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import {
   Button,
   Choices,
@@ -46,11 +47,7 @@ export function DocumentSheet({
   const share = useShareDocument()
   const document = documents.find(({ id }) => id === documentId)
   if (!document) {
-    return (
-      <Sheet title="Not found">
-        <Text>This document is no longer here.</Text>
-      </Sheet>
-    )
+    return <ClosesItself />
   }
 
   const footer = (

@@ -10,6 +10,7 @@ import {
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import type { ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import {
   Button,
   Choices,
@@ -30,11 +31,7 @@ export function SignerSheet({ stepId }: { stepId: string }): ReactElement {
   const remove = useDealAction(removeSigner)
   const step = deal.signatureSteps.find(({ id }) => id === stepId)
   if (!step) {
-    return (
-      <Sheet title="Not found">
-        <Text>This signer is no longer here.</Text>
-      </Sheet>
-    )
+    return <ClosesItself />
   }
   const { nameOf, timeZone } = wordingOf(deal)
   const { position, status, at } = step

@@ -8,6 +8,7 @@ import {
   type FindingOutcome,
 } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
+import { ClosesItself } from '@/components/ClosesItself'
 import {
   Button,
   Choices,
@@ -23,7 +24,7 @@ import {
 import { Attachments } from '@/features/attachments'
 import { NewBidRequestSheet } from '@/features/bids'
 import { sectionLooks, useDeal, useDealAction, useDealLinks } from '@/features/current-deal'
-import { DeleteRecordSheet, GoneSheet, RecordTools, SeverityChip } from '@/features/findings'
+import { DeleteRecordSheet, RecordTools, SeverityChip } from '@/features/findings'
 import { useArrangeRepair } from '../hooks/useArrangeRepair'
 import { CreditSheet } from './CreditSheet'
 import { EditFindingSheet } from './EditFindingSheet'
@@ -108,7 +109,7 @@ function Chain({ finding }: { finding: Finding }): ReactElement {
 
 export function FindingSheet({ findingId }: { findingId: string }): ReactElement {
   const finding = useDeal().findings.find(({ id }) => id === findingId)
-  if (!finding) return <GoneSheet noun="finding" />
+  if (!finding) return <ClosesItself />
 
   return (
     <Sheet title={finding.title}>
