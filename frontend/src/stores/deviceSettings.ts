@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 
+export type NavStyle = 'carousel' | 'side_buttons'
 export type ThemeChoice = 'dark' | 'light' | 'system'
 
 /** The user's own name and contact, as bid requests and the trail show them. */
@@ -12,13 +13,18 @@ export interface Profile {
 }
 
 export interface DeviceSettings {
+  navStyle: NavStyle
   theme: ThemeChoice
   profile: Profile
 }
 
 export const useDeviceSettings = create<DeviceSettings>()(
   persist(
-    (): DeviceSettings => ({ theme: 'dark', profile: { name: null, email: null, phone: null } }),
+    (): DeviceSettings => ({
+      navStyle: 'carousel',
+      theme: 'dark',
+      profile: { name: null, email: null, phone: null },
+    }),
     {
       name: 'device-settings',
       storage: createJSONStorage(() => AsyncStorage),

@@ -9,4 +9,5 @@ export const size = {
   icon: 20,
   smallIcon: 16,
   readableWidth: 720,
+  twoPaneWidth: 600,
 } as const

@@ -1,4 +1,5 @@
 import { join } from 'node:path'
+import { Dimensions } from 'react-native'
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library'
 import { setAppState } from '../standIns/appState'
 import { closeDatabases } from '../standIns/sqlite'
@@ -24,8 +25,14 @@ export async function openTab(name: string) {
   await screen.findByRole('tab', { name, selected: true })
 }
 
-export const launchApp = (initialUrl = '/') =>
-  renderRouter(join(__dirname, '../../src/app'), { initialUrl })
+/** Folds or unfolds the phone. */
+export const setWindowWidth = (width: number) =>
+  Dimensions.set({ window: { width, height: 860, scale: 3, fontScale: 1 } })
+
+export function launchApp(initialUrl = '/') {
+  setWindowWidth(412)
+  return renderRouter(join(__dirname, '../../src/app'), { initialUrl })
+}
 
 /** Opens a fresh install on the real routes and goes through onboarding. */
 export async function startApp({ now }: { now?: string } = {}) {

@@ -1,8 +1,11 @@
 import type { Section } from '@deal-workspace/shared'
 import { router } from 'expo-router'
 import { useMemo } from 'react'
+import { Dimensions } from 'react-native'
 import { routes } from '@/components/navigation'
 import { useSheets } from '@/components/ui'
+import { showInCompanion, type CompanionChoice } from '@/stores/companion'
+import { size } from '@/theme'
 import { useDealPlace } from './useDeal'
 
 export interface DealLinks {
@@ -21,14 +24,20 @@ export function useDealLinks(): DealLinks {
       closeAll()
       router.push(route)
     }
+    function showBeside(choice: CompanionChoice, route: string): void {
+      if (!isOnDealScreen || Dimensions.get('window').width < size.twoPaneWidth) return visit(route)
+      closeAll()
+      showInCompanion(transactionId, choice)
+    }
     return {
       openRecord(section, recordId) {
         if (!isOnDealScreen) return visit(routes.deal(transactionId, section, recordId))
         closeAll()
         router.setParams({ section, focus: recordId })
       },
-      openDocument: (documentId, page) => visit(routes.document(transactionId, documentId, page)),
-      openPerson: (personId) => visit(routes.person(personId)),
+      openDocument: (documentId, page = 1) =>
+        showBeside({ documentId, page }, routes.document(transactionId, documentId, page)),
+      openPerson: (personId) => showBeside({ personId }, routes.person(personId)),
     }
   }, [closeAll, isOnDealScreen, transactionId])
 }

@@ -1,15 +1,16 @@
-import { localityOf, sections, type Section } from '@deal-workspace/shared'
-import { router, useLocalSearchParams } from 'expo-router'
+import { localityOf, sections } from '@deal-workspace/shared'
+import { useLocalSearchParams } from 'expo-router'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import type { ReactElement } from 'react'
-import { Carousel } from '@/components/carousel'
+import { useWindowDimensions, View } from 'react-native'
 import { goBack } from '@/components/navigation'
-import { IconButton, Screen, ScreenHeader, useSheets } from '@/components/ui'
+import { IconButton, Screen, ScreenHeader, Stack, useSheets } from '@/components/ui'
 import { DealProvider, useDeal } from '@/features/current-deal'
 import { StageStepper } from '@/features/stages'
+import { makeStyles, size, space } from '@/theme'
+import { CompanionPanel } from './CompanionPanel'
 import { DealMenuSheet } from './DealMenuSheet'
-import { SectionPage } from './SectionPage'
-import { SectionTabs } from './SectionTabs'
+import { SectionSwitcher } from './SectionSwitcher'
 
 function AddressHeader(): ReactElement {
   const { property } = useDeal()
@@ -25,30 +26,30 @@ function AddressHeader(): ReactElement {
   )
 }
 
-const show = (section: Section | undefined): void => router.setParams({ section })
-
 export function DealScreen(): ReactElement {
+  const styles = useStyles()
   const params = useLocalSearchParams<{ id: string; section: string }>()
   const current = sections.find((section) => section === params.section) ?? 'overview'
-  const index = sections.indexOf(current)
+  const hasTwoPanes = useWindowDimensions().width >= size.twoPaneWidth
 
   return (
     <DealProvider key={params.id} transactionId={params.id} isOnDealScreen>
-      <Screen>
-        <AddressHeader />
-        <StageStepper />
-        <SectionTabs current={current} onChoose={show} />
-        <Carousel index={index} onIndexChange={(position) => show(sections[position])}>
-          {sections.map((section, position) => (
-            <SectionPage
-              key={section}
-              section={section}
-              isCurrent={position === index}
-              isNear={Math.abs(position - index) <= 1}
-            />
-          ))}
-        </Carousel>
+      <Screen wide>
+        <View style={styles.panes}>
+          <Stack gap="none" grow>
+            <AddressHeader />
+            <StageStepper />
+            <SectionSwitcher current={current} />
+          </Stack>
+          {hasTwoPanes && <View style={styles.hinge} />}
+          {hasTwoPanes && <CompanionPanel />}
+        </View>
       </Screen>
     </DealProvider>
   )
 }
+
+const useStyles = makeStyles((palette) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  hinge: { width: 1, marginHorizontal: space.sm, backgroundColor: palette.divider },
+}))

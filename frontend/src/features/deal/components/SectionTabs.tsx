@@ -8,12 +8,12 @@ import { makeStyles, size, space, usePalette } from '@/theme'
 // Keeps part of the previous tab in view, as a sign that the row scrolls.
 const LEAD = 96
 
-interface SectionTabsProps {
+export interface SectionSwitcherProps {
   current: Section
   onChoose(section: Section): void
 }
 
-export function SectionTabs({ current, onChoose }: SectionTabsProps): ReactElement {
+export function SectionTabs({ current, onChoose }: SectionSwitcherProps): ReactElement {
   const styles = useStyles()
   const palette = usePalette()
   const scroller = useRef<ScrollView>(null)

@@ -5,10 +5,8 @@ import { goBack, MissingScreen, routes } from '@/components/navigation'
 import { Screen, ScreenHeader, Stack } from '@/components/ui'
 import { DealProvider, useDeal } from '@/features/current-deal'
 import { DocumentReader } from '@/features/reader'
-import { makeStyles } from '@/theme'
+import { makeStyles, size } from '@/theme'
 import { ReviewPanel } from './ReviewPanel'
-
-const SIDE_BY_SIDE_WIDTH = 600
 
 interface ReviewProps {
   documentId: string
@@ -20,7 +18,7 @@ interface ReviewProps {
 function Review({ documentId, firstPage, isScan }: ReviewProps): ReactElement {
   const styles = useStyles()
   const { documents, transaction } = useDeal()
-  const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH
+  const isWide = useWindowDimensions().width >= size.twoPaneWidth
   const [jump, setJump] = useState({ page: firstPage, jumpCount: 0 })
   const [shownPage, setShownPage] = useState(firstPage)
   const document = documents.find(({ id }) => id === documentId)

@@ -1,4 +1,4 @@
-import { shortDisclaimer } from '@deal-workspace/shared'
+import { fullDisclaimer } from '@deal-workspace/shared'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { routes } from '@/components/navigation'
@@ -16,18 +16,30 @@ import {
 import { sectionLooks } from '@/features/current-deal'
 import { ProfileSettings } from '@/features/profile'
 import { RegionSettings } from '@/features/region'
-import { useDeviceSettings, type ThemeChoice } from '@/stores/deviceSettings'
+import { useDeviceSettings, type NavStyle, type ThemeChoice } from '@/stores/deviceSettings'
 
+const navStyleLabels: Record<NavStyle, string> = {
+  carousel: 'Carousel',
+  side_buttons: 'Side buttons',
+}
 const themeLabels: Record<ThemeChoice, string> = { dark: 'Dark', light: 'Light', system: 'System' }
 
 export function SettingsScreen(): ReactElement {
-  const theme = useDeviceSettings((settings) => settings.theme)
+  const { navStyle, theme } = useDeviceSettings()
   return (
     <Screen inTabs>
       <ScreenHeader title="Settings" />
       <Page>
         <ProfileSettings />
         <RegionSettings />
+        <Group title="Moving between sections">
+          <Choices
+            label="Navigation style"
+            choices={choicesFrom(navStyleLabels)}
+            value={navStyle}
+            onChange={(chosen) => useDeviceSettings.setState({ navStyle: chosen })}
+          />
+        </Group>
         <Group title="Theme">
           <Choices
             label="Theme"
@@ -47,7 +59,11 @@ export function SettingsScreen(): ReactElement {
           </RowCard>
         </Group>
         <Group title="Disclaimer">
-          <Text variant="small">{shortDisclaimer}</Text>
+          {fullDisclaimer.map((point) => (
+            <Text key={point} variant="small">
+              {point}
+            </Text>
+          ))}
         </Group>
       </Page>
     </Screen>
