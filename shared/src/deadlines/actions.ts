@@ -2,6 +2,7 @@ import { dealAction, type DealAction } from '../actions/dealAction'
 import type { Draft, Patch } from '../actions/draft'
 import { refuse } from '../actions/refusal'
 import type { Deadline, Deal, Terms } from '../records'
+import { applyTerms } from '../terms/actions'
 import type { DateString } from '../values'
 import { currentPeriod } from './rules'
 import { comesFromTerms, contingencyOf, loanDeadlines, milestonesOnOffer } from './templates'
@@ -29,7 +30,7 @@ export const addDeadline: DealAction<DeadlineInput, string> = dealAction(
 function retime(draft: Draft, deal: Deal, deadline: Deadline, due: DeadlineInput['due']): void {
   if (deadline.source === 'closing') {
     if (typeof due !== 'string') refuse('Closing needs a date of its own.', 'dueDate')
-    draft.update('terms', deal.terms.id, { closingDate: due })
+    applyTerms(draft, deal, { closingDate: due })
     return changeDeadline(draft, deadline.id, { isFixed: false })
   }
   const contingency = contingencyOf(deadline)
@@ -37,7 +38,7 @@ function retime(draft: Draft, deal: Deal, deadline: Deadline, due: DeadlineInput
     if (due.anchor !== 'acceptance' || due.offsetDays < 0) {
       refuse('A contingency is counted forward from acceptance.', 'days')
     }
-    draft.update('terms', deal.terms.id, { [`${contingency}Days`]: due.offsetDays })
+    applyTerms(draft, deal, { [`${contingency}Days`]: due.offsetDays })
   }
   changeDeadline(draft, deadline.id, timingOf(due))
 }

@@ -14,7 +14,9 @@ export function stillMatters(
   return stage !== 'cancelled'
 }
 
-const dueMoment = ({ dueDate, cutoffTime }: Due): string => `${dueDate} ${cutoffTime ?? '24:00'}`
+/** Sorts as text. A deadline with no cutoff lasts to the end of its day. */
+export const dueMoment = ({ dueDate, cutoffTime }: Due): string =>
+  `${dueDate} ${cutoffTime ?? '24:00'}`
 
 export function compareDue(left: Due, right: Due): number {
   const [first, second] = [dueMoment(left), dueMoment(right)]

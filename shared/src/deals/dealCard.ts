@@ -1,4 +1,4 @@
-import { liveDeadlines } from '../deadlines/live'
+import { dueMoment, liveDeadlines } from '../deadlines/live'
 import { localityOf, type Deal, type RecordType, type Side, type Stage } from '../records'
 import { isActiveStage } from '../stages'
 import { foldForSearch, type DateString, type Instant } from '../values'
@@ -51,11 +51,7 @@ export function dealCardOf(deal: Deal): DealCard {
     nextTitle: next?.title ?? null,
     nextDueDate: next?.dueDate ?? null,
     nextCutoffTime: next?.cutoffTime ?? null,
-    urgency: next
-      ? `0 ${next.dueDate} ${next.cutoffTime ?? '24:00'}`
-      : isActiveStage(transaction.stage)
-        ? '1'
-        : '2',
+    urgency: next ? `0 ${dueMoment(next)}` : isActiveStage(transaction.stage) ? '1' : '2',
     updatedAt: transaction.updatedAt,
     searchText: foldForSearch(
       [property.address, locality, ...participants.map(({ personId }) => nameOf(personId))].join(

@@ -7,11 +7,30 @@ import {
   type ChecklistItem,
 } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
-import { FormSheet, FormText } from '@/components/form'
+import { FormSheet, FormText, type SavingForm } from '@/components/form'
 import { showDone, useThisSheet } from '@/components/ui'
 import { useDealPlace } from '@/features/current-deal'
 import { FormDocument } from '@/features/documents'
 import { useActionForm } from '@/features/workspace'
+
+interface ItemTextSheetProps {
+  form: SavingForm<Pick<ChecklistItem, 'text'>, Pick<ChecklistItem, 'text'>>
+  title: string
+}
+
+function ItemTextSheet({ form, title }: ItemTextSheetProps): ReactElement {
+  return (
+    <FormSheet form={form} title={title} saveLabel="Save item">
+      <FormText
+        autoFocus
+        control={form.control}
+        name="text"
+        label="What to check"
+        onSubmitEditing={form.submit}
+      />
+    </FormSheet>
+  )
+}
 
 export function NewItemSheet({ kind }: { kind: Checklist }): ReactElement {
   const { transactionId } = useDealPlace()
@@ -25,17 +44,7 @@ export function NewItemSheet({ kind }: { kind: Checklist }): ReactElement {
       showDone('Added to the end of the list')
     },
   })
-  return (
-    <FormSheet form={form} title={`New ${kind} item`} saveLabel="Save item">
-      <FormText
-        autoFocus
-        control={form.control}
-        name="text"
-        label="What to check"
-        onSubmitEditing={form.submit}
-      />
-    </FormSheet>
-  )
+  return <ItemTextSheet form={form} title={`New ${kind} item`} />
 }
 
 export function EditItemSheet({ item }: { item: ChecklistItem }): ReactElement {
@@ -47,17 +56,7 @@ export function EditItemSheet({ item }: { item: ChecklistItem }): ReactElement {
     save: ({ text }, write) => write(editChecklistItem, { transactionId, itemId, text }),
     onSaved: close,
   })
-  return (
-    <FormSheet form={form} title="Edit item" saveLabel="Save item">
-      <FormText
-        autoFocus
-        control={form.control}
-        name="text"
-        label="What to check"
-        onSubmitEditing={form.submit}
-      />
-    </FormSheet>
-  )
+  return <ItemTextSheet form={form} title="Edit item" />
 }
 
 export function LinkDocumentSheet({ item }: { item: ChecklistItem }): ReactElement {
