@@ -8,6 +8,7 @@ import type {
 } from '@deal-workspace/shared'
 import type { Kysely } from 'kysely'
 import type { PersonLookups } from './personLookups'
+import type { SyncTables } from './sync/tables'
 
 type Stored<Value> = Value extends boolean ? number : Value extends object ? string : Value
 
@@ -30,7 +31,7 @@ export interface CalendarLink {
 /** Each record type has a table of its own name. */
 type RecordTables = { [Type in RecordType]: Row<RecordOf<Type>> & Provenance }
 
-export interface Tables extends RecordTables {
+export interface Tables extends RecordTables, SyncTables {
   person: RecordTables['person'] & PersonLookups
   activityEntry: ActivityEntry
   tombstone: Row<Tombstone> & Provenance

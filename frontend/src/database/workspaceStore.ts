@@ -1,8 +1,8 @@
 import {
+  Refusal,
   runAction,
   type Action,
   type ActionContext,
-  type Change,
   type Outcome,
   type RecordSet,
   type Scope,
@@ -10,17 +10,21 @@ import {
 import { loadSnapshot } from './loadSnapshot'
 import type { Database } from './schema'
 import { storeChanges } from './storeChanges'
+import { enqueue } from './sync/enqueue'
+import { syncTouch, touchOf, type Touch } from './touches'
 
 /** A write waits for a returned promise, so only the screens' own refresh should return one. */
-export type ChangeListener = (changes: readonly Change[]) => void | Promise<void>
+export type ChangeListener = (touches: readonly Touch[]) => void | Promise<void>
 
-/** One workspace's database. `write` is the only way that its records change. */
+/** One workspace's database. Its records change through `write`, or by sync with the server. */
 export class WorkspaceStore {
   private readonly listeners = new Set<ChangeListener>()
 
   constructor(
     readonly db: Database,
-    private readonly newContext: () => ActionContext,
+    readonly newContext: () => ActionContext,
+    /** A shared workspace queues each action for the server. */
+    readonly isShared = false,
   ) {}
 
   async read(scope: Scope): Promise<RecordSet> {
@@ -37,23 +41,36 @@ export class WorkspaceStore {
     action: Action<Input, Result>,
     input: Input,
   ): Promise<Outcome<Result>> {
-    const outcome = await this.db.transaction().execute(async (trx) => {
-      const attempt = await this.run(trx, action, input)
-      if (attempt.ok) await storeChanges(trx, attempt)
-      return attempt
-    })
-    if (outcome.ok && outcome.changes.length > 0) {
-      await Promise.allSettled(
-        [...this.listeners].map(async (listener) => listener(outcome.changes)),
-      )
+    try {
+      const outcome = await this.db.transaction().execute(async (trx) => {
+        const attempt = await this.run(trx, action, input)
+        if (!attempt.ok || attempt.changes.length === 0) return attempt
+        if (this.isShared) await enqueue(trx, attempt)
+        await storeChanges(trx, attempt)
+        return attempt
+      })
+      if (outcome.ok && outcome.changes.length > 0) {
+        await this.announce([
+          ...outcome.changes.map(touchOf),
+          ...(this.isShared ? [syncTouch] : []),
+        ])
+      }
+      return outcome
+    } catch (error) {
+      if (error instanceof Refusal) return { ok: false, refusal: error }
+      throw error
     }
-    return outcome
   }
 
   /** Calls the listener after each commit. Returns the function that stops it. */
   onChange(listener: ChangeListener): () => void {
     this.listeners.add(listener)
     return () => this.listeners.delete(listener)
+  }
+
+  /** Tells the listeners of a commit. */
+  async announce(touches: readonly Touch[]): Promise<void> {
+    await Promise.allSettled([...this.listeners].map(async (listener) => listener(touches)))
   }
 
   private async run<Input, Result>(

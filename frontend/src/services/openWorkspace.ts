@@ -1,4 +1,4 @@
-import { fieldOf, recordKinds, type Actor, type Change } from '@deal-workspace/shared'
+import type { Actor } from '@deal-workspace/shared'
 import { randomUUID } from 'expo-crypto'
 import { openDatabase, WorkspaceStore } from '@/database'
 import { FileStore, openFileFolder } from './files'
@@ -12,13 +12,6 @@ export interface OpenWorkspace {
   files: FileStore
 }
 
-function releasesFile({ type, before, after }: Change): boolean {
-  const fields: readonly string[] = recordKinds[type].fileFields ?? []
-  return fields.some(
-    (field) => before && fieldOf(before, field) !== (after && fieldOf(after, field)),
-  )
-}
-
 export async function openWorkspace(
   key: string,
   currentActor: () => Actor,
@@ -30,8 +23,8 @@ export async function openWorkspace(
     newId: randomUUID,
   }))
   const files = new FileStore(await openFileFolder(key), db)
-  store.onChange((changes) => {
-    if (changes.some(releasesFile)) void files.sweep()
+  store.onChange((touches) => {
+    if (touches.some(({ releasesFile }) => releasesFile)) void files.sweep()
   })
   return { key, store, files }
 }

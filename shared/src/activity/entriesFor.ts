@@ -52,6 +52,8 @@ export function entriesFor(draft: Draft, actionId: string): ActivityEntry[] {
       section: typeof section === 'function' ? section(record) : section,
       detail,
       at: context.now,
+      importedBy: null,
+      fileKey: null,
     }))
   })
 }

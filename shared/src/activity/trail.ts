@@ -5,7 +5,9 @@ const verbs: Record<ActivityEntry['action'], string> = {
   created: 'Added',
   updated: 'Changed',
   deleted: 'Deleted',
+  overwritten: 'Overwritten:',
 }
+const targetNames = { ...recordKinds, member: { noun: 'member', plural: 'members' } }
 const SMALLEST_FOLDED_RUN = 4
 
 /** Entries that read as one line: a single entry, or one tap's many like changes. */
@@ -18,7 +20,7 @@ export interface TrailDay {
 
 export function headlineOf(run: TrailRun): string {
   const [{ action, targetType, targetLabel }] = run
-  const { noun, plural } = recordKinds[targetType]
+  const { noun, plural } = targetNames[targetType]
   if (run.length > 1) return `${verbs[action]} ${run.length} ${plural}`
   return `${verbs[action]} ${noun}${targetLabel && ` “${targetLabel}”`}`
 }

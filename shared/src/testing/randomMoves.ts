@@ -126,7 +126,12 @@ const holiday = (dice: Dice): InputOf<'addHoliday'> => ({
 })
 
 /** Those that start or end a workspace's deals. They are not drawn at random. */
-type Bookend = 'createLocalWorkspace' | 'loadSampleDeal' | 'addProperty' | 'deleteProperty'
+type Bookend =
+  | 'createLocalWorkspace'
+  | 'createSharedWorkspace'
+  | 'loadSampleDeal'
+  | 'addProperty'
+  | 'deleteProperty'
 
 /** A random input for each action. The type makes a new action a compile error until it is here. */
 export const moves: { [Name in Exclude<ActionName, Bookend>]: (dice: Dice) => InputOf<Name> } = {

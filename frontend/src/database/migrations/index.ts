@@ -6,6 +6,8 @@ import { inspectionTables } from './0001/inspection'
 import { repairTables } from './0001/repairs'
 import { scanTables } from './0001/scans'
 import { termsTables } from './0001/terms'
+import { brandingColumns } from './0002/branding'
+import { syncTables } from './0002/sync'
 
 export type Migration = readonly string[]
 
@@ -21,4 +23,5 @@ export const migrations: readonly Migration[] = [
     ...scanTables,
     ...bookkeepingTables,
   ],
+  [...brandingColumns, ...syncTables],
 ]

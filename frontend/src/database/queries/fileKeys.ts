@@ -7,7 +7,10 @@ const fileColumns = [
   ...recordTypes.flatMap((type) =>
     (recordKinds[type].fileFields ?? []).map((field) => ({ table: type, field })),
   ),
-  { table: 'scanPage', field: 'fileKey' },
+  ...['scanPage', 'awaitedFile', 'lostChange', 'activityEntry'].map((table) => ({
+    table,
+    field: 'fileKey',
+  })),
 ]
 
 /** Those of `keys` that nothing in the database refers to. */

@@ -1,13 +1,14 @@
-import type { Change, RecordType, ScheduledDeadline } from '@deal-workspace/shared'
+import type { ScheduledDeadline } from '@deal-workspace/shared'
 import { AppState } from 'react-native'
 import { createStore } from 'zustand'
+import type { Topic, Touch } from '@/database'
 import { calendar } from '../calendar'
 import { notifier } from '../notifier'
 import type { OpenWorkspace } from '../openWorkspace'
 import { linkToCalendar, reconcileCalendar } from './reconcileCalendar'
 import { reconcileReminders, type ReminderState } from './reconcileReminders'
 
-const relevantTypes: RecordType[] = ['deadline', 'transaction', 'terms', 'property', 'workspace']
+const relevantTypes: Topic[] = ['deadline', 'transaction', 'terms', 'property', 'workspace']
 
 export interface ScheduleState extends ReminderState {
   reminderError: unknown
@@ -38,7 +39,7 @@ export class DeviceSchedule {
   /** Reconciles now, after each write and on each return to the app. Returns how to stop. */
   start(): () => void {
     const stops = this.workspaces.map(({ store }) =>
-      store.onChange((changes) => void this.follow(changes)),
+      store.onChange((touches) => void this.follow(touches)),
     )
     const foreground = AppState.addEventListener('change', (status) => {
       if (status === 'active') void this.reconcile({ renew: true })
@@ -95,8 +96,8 @@ export class DeviceSchedule {
     return 'added'
   }
 
-  private async follow(changes: readonly Change[]): Promise<void> {
-    if (!changes.some(({ type }) => relevantTypes.includes(type))) return
+  private async follow(touches: readonly Touch[]): Promise<void> {
+    if (!touches.some(({ type }) => relevantTypes.includes(type))) return
     await this.reconcile()
     const { permission, hasReminders } = this.state.getState()
     if (permission === 'unasked' && hasReminders && !this.hasAsked) await this.askToNotify()

@@ -51,7 +51,7 @@ export function WorkspaceGate(props: WorkspaceGateProps): ReactElement {
     const opened = await openWorkspace(LOCAL_WORKSPACE_KEY, () =>
       localActor(useDeviceSettings.getState().profile.name),
     )
-    opened.store.onChange((changes) => refreshReads(client, opened.key, changes))
+    opened.store.onChange((touches) => refreshReads(client, opened.key, touches))
     void opened.files.sweep()
     return opened
   }

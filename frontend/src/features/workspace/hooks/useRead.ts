@@ -1,7 +1,6 @@
-import type { Change, RecordType } from '@deal-workspace/shared'
 import { hashKey, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query'
 import { createContext, use, useState } from 'react'
-import type { WorkspaceStore } from '@/database'
+import type { Topic, Touch, WorkspaceStore } from '@/database'
 import { useOpenWorkspace } from './useWorkspace'
 
 const PAGE_SIZE = 50
@@ -10,8 +9,8 @@ const PAGE_SIZE = 50
 export const InView = createContext(true)
 
 type Dependencies = {
-  /** The record types whose changes make the answer stale. Left out, any does. */
-  reads?: readonly RecordType[]
+  /** The topics whose changes make the answer stale. Left out, any but `sync` does. */
+  reads?: readonly Topic[]
   /** Changes inside other deals are then ignored. */
   transactionId?: string | null
 }
@@ -71,16 +70,16 @@ export function useGrowingList<Item>(
 export async function refreshReads(
   client: QueryClient,
   workspaceKey: string,
-  changes: readonly Change[],
+  touches: readonly Touch[],
 ): Promise<void> {
   await client.invalidateQueries({
     queryKey: [workspaceKey],
     predicate({ meta }) {
       const { reads, transactionId } = (meta?.dependencies ?? {}) as Dependencies
-      return changes.some(
-        (change) =>
-          (reads?.includes(change.type) ?? true) &&
-          (!transactionId || !change.transactionId || change.transactionId === transactionId),
+      return touches.some(
+        (touch) =>
+          (reads?.includes(touch.type) ?? touch.type !== 'sync') &&
+          (!transactionId || !touch.transactionId || touch.transactionId === transactionId),
       )
     },
   })
