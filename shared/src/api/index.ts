@@ -1,1 +1,5 @@
-export {}
+export * from './accounts'
+export * from './errors'
+export * from './invites'
+export * from './members'
+export * from './workspaces'
