@@ -8,6 +8,7 @@ import {
   recordKinds,
   transactionIdOf,
   wordingFrom,
+  type ActivityEntry,
   type AnyRecord,
   type Deal,
   type Dependent,
@@ -42,6 +43,8 @@ export class Draft {
   private readonly changed = new Map<string, Change>()
   private readonly removed = new Map<string, AnyRecord>()
   readonly notes = new Map<string, string>()
+  readonly adoptedEntries: ActivityEntry[] = []
+  readonly quietIds = new Set<string>()
 
   constructor(
     snapshot: Snapshot,
@@ -131,6 +134,17 @@ export class Draft {
   /** Adds a line to the record's Activity entry, such as where a value came from. */
   note(recordId: string, text: string): void {
     this.notes.set(recordId, text)
+  }
+
+  /** Brings in the trail of copied records, marked as imported by the actor. */
+  adopt(entries: readonly ActivityEntry[]): void {
+    const importedBy = this.context.actor.name
+    for (const entry of entries) this.adoptedEntries.push({ ...entry, importedBy })
+  }
+
+  /** Spares a copied record an entry of its own, since its adopted trail tells how it came to be. */
+  quiet(recordId: string): void {
+    this.quietIds.add(recordId)
   }
 
   private refuseIfNeeded(type: RecordType, id: string, dependents: Dependent[]): void {

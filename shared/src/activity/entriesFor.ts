@@ -29,7 +29,8 @@ function trailsOf(change: Change, draft: Draft): (string | null)[] {
 
 export function entriesFor(draft: Draft, actionId: string): ActivityEntry[] {
   const { wording, context } = draft
-  return draft.changes.flatMap((change) => {
+  const told = draft.changes.filter(({ id }) => !draft.quietIds.has(id))
+  const own = told.flatMap((change) => {
     const { section } = recordKinds[change.type] as RecordKind<AnyRecord>
     const record = (change.after ?? change.before) as AnyRecord
     const targetLabel = wording.nameOf(change.type, change.id)
@@ -56,4 +57,5 @@ export function entriesFor(draft: Draft, actionId: string): ActivityEntry[] {
       fileKey: null,
     }))
   })
+  return [...draft.adoptedEntries, ...own]
 }

@@ -1,1 +1,7 @@
+export * from './memberEntry'
+export { affectsDependents, changesCounting } from './mergedDeals'
+export { reasonOf } from './overwritten'
 export * from './protocol'
+export { PushJudge, type Held } from './pushJudge'
+export * from './readAction'
+export * from './serverCopy'

@@ -109,6 +109,13 @@ export interface Verdict {
   message: string | null
 }
 
+/** The server's record of having judged an action. `id` is the action's. */
+export interface Receipt extends Verdict {
+  id: string
+  actorId: string
+  actorName: string
+}
+
 export interface ActionAnswer extends Verdict {
   id: string
   /** For a refused action, the server's copy of each of its records that the server has. */

@@ -36,6 +36,7 @@ export interface SyncTables {
   /** One of this user's changes that did not stand, until they have seen it. */
   lostChange: {
     id: string
+    status: 403 | 409
     reason: string
     /** The Activity entries that describe it, in JSON. */
     entries: string

@@ -22,7 +22,8 @@ export const syncTables: string[] = [
     status TEXT NOT NULL
   ) STRICT`,
   `CREATE TABLE lostChange (
-    id TEXT PRIMARY KEY NOT NULL, reason TEXT NOT NULL, entries TEXT NOT NULL, fileKey TEXT
+    id TEXT PRIMARY KEY NOT NULL, status INTEGER NOT NULL, reason TEXT NOT NULL,
+    entries TEXT NOT NULL, fileKey TEXT
   ) STRICT`,
 
   'ALTER TABLE activityEntry ADD COLUMN importedBy TEXT',

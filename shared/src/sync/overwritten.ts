@@ -1,0 +1,92 @@
+import type { ActionContext } from '../actions/types'
+import { fieldChanges } from '../activity/describeChange'
+import {
+  fileKeysOf,
+  recordKinds,
+  wordingFrom,
+  type ActivityEntry,
+  type AnyRecord,
+  type RecordKind,
+  type RecordOf,
+  type RecordType,
+  type Wording,
+} from '../records'
+import { haveSameValues } from './conflicts'
+import type { PushedAction, Receipt, RecordItem } from './protocol'
+import type { ServerCopy } from './serverCopy'
+
+/** One record's two states. Null is a deletion or, for the winner, a record that never got there. */
+export interface Loss extends Pick<RecordItem, 'type' | 'id' | 'transactionId'> {
+  loser: AnyRecord | null
+  winner: AnyRecord | null
+  /** The action that lost, and whose it was. */
+  lostBy: Pick<Receipt, 'id' | 'actorId' | 'actorName'>
+}
+
+function losingValues({ type, loser, winner }: Loss, wording: Wording): string[] {
+  if (!loser) return ['Its deletion was not kept']
+  return fieldChanges(type, winner, loser, wording).map(({ name, from, to }) =>
+    winner ? `${name}: ${to ?? 'blank'} (kept: ${from ?? 'blank'})` : `${name}: ${to}`,
+  )
+}
+
+/** Deleting a deal deletes all that is in it, which needs no entry of its own. */
+function worthLogging(losses: readonly Loss[]): Loss[] {
+  const deletedDeals = new Set(
+    losses.filter(({ type, loser }) => type === 'transaction' && !loser).map(({ id }) => id),
+  )
+  return losses.filter(
+    ({ type, transactionId, loser, winner }) =>
+      !haveSameValues(type, loser, winner) &&
+      (type === 'transaction' || !deletedDeals.has(transactionId ?? '')),
+  )
+}
+
+/** The "overwritten" entries of an action's conflicts. The last line of each gives the reason. */
+export function overwrittenEntries(
+  losses: readonly Loss[],
+  reason: string,
+  action: PushedAction,
+  copy: ServerCopy,
+  context: ActionContext,
+): ActivityEntry[] {
+  const losers = new Map(losses.map((loss) => [loss.id, loss]))
+  const wording = wordingFrom(copy.workspace, <Type extends RecordType>(type: Type, id: string) => {
+    const loss = losers.get(id)
+    const lost = loss?.type === type ? (loss.loser ?? loss.winner) : null
+    return (lost as RecordOf<Type> | null) ?? copy.find(type, id)
+  })
+  // The server no longer knows the address of a deleted deal.
+  const addresses = new Map(action.entries.map((entry) => [entry.transactionId, entry.address]))
+
+  return worthLogging(losses).map((loss) => {
+    const { type, id, transactionId, loser, winner, lostBy } = loss
+    const { section } = recordKinds[type] as RecordKind<AnyRecord>
+    return {
+      id: context.newId(),
+      version: 1,
+      // An entry of a deal that never reached the server shows in the workspace's own trail.
+      transactionId: transactionId && copy.item(transactionId) ? transactionId : null,
+      address:
+        transactionId &&
+        (addresses.get(transactionId) ?? wording.nameOf('transaction', transactionId)),
+      actionId: lostBy.id,
+      actorId: lostBy.actorId,
+      actorName: lostBy.actorName,
+      action: 'overwritten',
+      targetType: type,
+      targetId: id,
+      targetLabel: wording.nameOf(type, id),
+      section: typeof section === 'function' ? section((loser ?? winner) as AnyRecord) : section,
+      detail: [...losingValues(loss, wording), reason].join('\n'),
+      at: context.now,
+      importedBy: null,
+      fileKey:
+        fileKeysOf(type, loser).find((key) => !fileKeysOf(type, winner).includes(key)) ?? null,
+    }
+  })
+}
+
+export function reasonOf({ detail }: ActivityEntry): string {
+  return detail.slice(detail.lastIndexOf('\n') + 1)
+}

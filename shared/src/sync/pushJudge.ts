@@ -1,0 +1,186 @@
+import { Refusal, refuse } from '../actions/refusal'
+import type { ActionContext, Tombstone } from '../actions/types'
+import { fileKeysOf, type ActivityEntry, type AnyRecord } from '../records'
+import { authorise } from './authorise'
+import { standingOf } from './conflicts'
+import { affectedDeals, checkProperties, settleMerged } from './mergedDeals'
+import { overwrittenEntries, type Loss } from './overwritten'
+import {
+  NO_ACTION,
+  type EntryItem,
+  type PushedAction,
+  type Receipt,
+  type RecordItem,
+  type Verdict,
+} from './protocol'
+import { outsideLinkOf, type ServerCopy } from './serverCopy'
+
+const TEAMMATE_WON = 'A teammate changed the same record.'
+const FOLLOWED_A_REFUSAL = 'It followed from a change that was not kept.'
+const RECOUNTED = 'Brought into line with a teammate’s change'
+
+/** What the server holds that bears on a push. */
+export interface Held {
+  copy: ServerCopy
+  receipts: Map<string, Receipt>
+  entryIds: Set<string>
+}
+
+/** Runs `work`, and returns the refusal that stopped it. */
+function refusalOf(work: () => void): Refusal | undefined {
+  try {
+    return void work()
+  } catch (error) {
+    if (error instanceof Refusal) return error
+    throw error
+  }
+}
+
+/** Judges a push's actions in order, each whole, and collects what the server must store. */
+export class PushJudge {
+  readonly records = new Map<string, RecordItem>()
+  readonly entries: EntryItem[] = []
+  readonly receipts: Receipt[] = []
+
+  constructor(
+    private readonly held: Held,
+    private readonly context: ActionContext,
+    private readonly nextNumber: () => number,
+  ) {}
+
+  /** The files that the stored records and entries name. */
+  get fileKeys(): string[] {
+    return [
+      ...[...this.records.values()].flatMap(({ type, record }) => fileKeysOf(type, record)),
+      ...this.entries.flatMap(({ record }) => record.fileKey ?? []),
+    ]
+  }
+
+  /** An action that has a receipt gets the same answer again, and changes nothing. */
+  judge(id: string, action: PushedAction | Refusal): Verdict {
+    const earlier = this.held.receipts.get(id)
+    if (earlier) return earlier
+    const { actor } = this.context
+    const verdict: Verdict =
+      action instanceof Refusal ? { status: 409, message: action.message } : this.decide(action)
+    const receipt = { ...verdict, id, actorId: actor.id, actorName: actor.name }
+    this.held.receipts.set(id, receipt)
+    this.receipts.push(receipt)
+    return verdict
+  }
+
+  private decide(action: PushedAction): Verdict {
+    const { copy, receipts, entryIds } = this.held
+    const followsRefusal = action.rows.some(({ base }) => (receipts.get(base)?.status ?? 200) > 200)
+    const losers = new Set(
+      action.rows.filter((row) => standingOf(row, copy.item(row.id)) === 'loses'),
+    )
+
+    const forbidden = refusalOf(() =>
+      authorise(
+        action,
+        (row) => followsRefusal || losers.has(row),
+        copy,
+        this.context.actor,
+        entryIds,
+      ),
+    )
+    if (forbidden) return { status: 403, message: forbidden.message }
+
+    const lost = refusalOf(() => {
+      if (followsRefusal) refuse(FOLLOWED_A_REFUSAL)
+      if (losers.size > 0) refuse(TEAMMATE_WON)
+      this.apply(action)
+    })
+    if (!lost) return { status: 200, message: null }
+    copy.rollBack()
+    this.logRefusal(action, lost.message)
+    return { status: 409, message: lost.message }
+  }
+
+  private apply(action: PushedAction): void {
+    const { copy, receipts } = this.held
+    const { rows } = action
+    const deals = affectedDeals(rows, copy)
+    const deletedIds = new Set(rows.filter(({ record }) => !record).map(({ id }) => id))
+    const propertyIds = rows.flatMap(({ type, id }) => {
+      const current = type === 'transaction' && copy.item(id)
+      return type === 'property' ? id : (current && outsideLinkOf(current)) || []
+    })
+
+    const losses: Loss[] = []
+    for (const row of rows) {
+      const current = copy.item(row.id)
+      const standing = standingOf(row, current)
+      const lostBy = current && standing === 'wins' && receipts.get(current.writtenBy)
+      if (lostBy) losses.push({ ...row, loser: current.record, winner: row.record, lostBy })
+      // A row that agrees is sent out again, since the device takes back all that it queued.
+      if (current && standing === 'agrees') copy.put(current)
+      else this.put(row, row.record, action.id)
+    }
+
+    checkProperties(propertyIds, copy)
+    const recounted = [...deals].flatMap((id) => this.regenerate(id, deletedIds))
+    for (const item of copy.commit()) this.records.set(item.id, item)
+    this.addEntries([
+      ...action.entries.map((entry) => this.signed(entry)),
+      ...recounted,
+      ...overwrittenEntries(losses, TEAMMATE_WON, action, copy, this.context),
+    ])
+  }
+
+  /** What the rules regenerate keeps its last writer, so that it conflicts with nobody's edit. */
+  private regenerate(transactionId: string, deletedIds: Set<string>): ActivityEntry[] {
+    const { copy } = this.held
+    const { changes, entries } = settleMerged(transactionId, deletedIds, copy, this.context)
+    for (const change of changes)
+      this.put(change, change.after, copy.item(change.id)?.writtenBy ?? NO_ACTION)
+    return entries.map((entry) => ({ ...entry, detail: `${entry.detail}\n${RECOUNTED}`.trim() }))
+  }
+
+  private put(row: Tombstone, record: AnyRecord | null, writtenBy: string): void {
+    const { type, id, transactionId, dismissed } = row
+    const current = this.held.copy.item(id)
+    const version = Math.max(row.version, (current?.version ?? 0) + 1)
+    const isNew = !current || (record !== null && current.record === null)
+    this.held.copy.put({
+      type,
+      id,
+      transactionId,
+      version,
+      dismissed,
+      writtenBy,
+      born: isNew ? this.nextNumber() : current.born,
+      record: record && { ...record, version },
+    })
+  }
+
+  private logRefusal(action: PushedAction, reason: string): void {
+    const { copy } = this.held
+    const { actor } = this.context
+    const lostBy = { id: action.id, actorId: actor.id, actorName: actor.name }
+    const losses = action.rows.map((row) => ({
+      ...row,
+      loser: row.record,
+      winner: copy.item(row.id)?.record ?? null,
+      lostBy,
+    }))
+    this.addEntries(overwrittenEntries(losses, reason, action, copy, this.context))
+  }
+
+  /** The name on an entry is the account's, whatever the device called it. */
+  private signed(entry: ActivityEntry): ActivityEntry {
+    const { name } = this.context.actor
+    return entry.importedBy === null
+      ? { ...entry, actorName: name }
+      : { ...entry, importedBy: name }
+  }
+
+  private addEntries(entries: readonly ActivityEntry[]): void {
+    for (const record of entries) {
+      if (this.held.entryIds.has(record.id)) continue
+      this.held.entryIds.add(record.id)
+      this.entries.push({ type: 'activityEntry', id: record.id, born: this.nextNumber(), record })
+    }
+  }
+}
