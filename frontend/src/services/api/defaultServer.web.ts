@@ -1,0 +1,3 @@
+export function defaultServer(): string {
+  return window.location.origin
+}

@@ -1,0 +1,4 @@
+export * from './api'
+export * from './defaultServer'
+export * from './http'
+export * from './serverAddress'
