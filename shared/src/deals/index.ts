@@ -1,4 +1,5 @@
 export * from './anotherDeal'
+export * from './assignment'
 export * from './attention'
 export * from './concern'
 export * from './dealCard'

@@ -3,7 +3,8 @@ import { expect, it } from 'vitest'
 import * as shared from '..'
 import type { Action, RecordSet } from '..'
 import { MemoryWorkspace, plainProperty } from '../testing'
-import { Dice, moves, type ActionName } from '../testing/randomMoves'
+import { Dice, type ActionName } from '../testing/dice'
+import { moves } from '../testing/randomMoves'
 
 const names = shared.keysOf(moves)
 /** Drawn more often, so that a deal fills faster than it empties and the chain gets long. */

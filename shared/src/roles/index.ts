@@ -1,1 +1,2 @@
+export * from './checkRole'
 export * from './permissions'

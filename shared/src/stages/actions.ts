@@ -3,7 +3,6 @@ import { dealAction, type DealAction } from '../actions/dealAction'
 import type { Draft, Patch } from '../actions/draft'
 import { refuse } from '../actions/refusal'
 import { lineField, stageLabels, type Stage, type Transaction } from '../records'
-import { managesAllDeals } from '../roles'
 import { typedText } from '../values'
 import { stagesAhead } from './order'
 
@@ -38,8 +37,6 @@ export const cancelDeal: DealAction<{ cancelReason: string }> = dealAction(
 )
 
 export const undoStageChange: DealAction<unknown> = dealAction((draft, { transaction }) => {
-  if (!managesAllDeals(draft.context.actor))
-    refuse('Only an owner or coordinator can undo a stage.')
   draft.update('transaction', transaction.id, {
     stage: transaction.earlierStages.at(-1) ?? refuse('There is no stage change to undo.'),
     earlierStages: transaction.earlierStages.slice(0, -1),

@@ -18,7 +18,7 @@ import {
 } from '../records'
 import type { Actor } from '../roles'
 import { derivedId, type Instant } from '../values'
-import { createLocalWorkspace } from '../workspaces'
+import { createLocalWorkspace, createSharedWorkspace } from '../workspaces'
 
 const SEED_ID = '6f1c2d3e-4a5b-4c6d-8e7f-9a0b1c2d3e4f'
 
@@ -42,8 +42,16 @@ export class MemoryWorkspace {
   private readonly tombstones = new Map<string, Tombstone>()
   private idsMade = 0
 
-  constructor(region = 'US', timeZone = 'America/Chicago') {
-    this.run(createLocalWorkspace, { region, timeZone })
+  /** With a `sharedId` it is a shared workspace, whose records' ids differ from a local one's. */
+  constructor(
+    region = 'US',
+    timeZone = 'America/Chicago',
+    private readonly sharedId?: string,
+  ) {
+    const locale = { region, timeZone }
+    if (sharedId) {
+      this.run(createSharedWorkspace, { ...locale, id: sharedId, name: 'Team', brokerage: null })
+    } else this.run(createLocalWorkspace, locale)
   }
 
   get snapshot(): Snapshot {
@@ -60,7 +68,7 @@ export class MemoryWorkspace {
     return {
       actor: this.actor,
       now: this.now,
-      newId: () => derivedId(SEED_ID, String(this.idsMade++)),
+      newId: () => derivedId(this.sharedId ?? SEED_ID, String(this.idsMade++)),
     }
   }
 

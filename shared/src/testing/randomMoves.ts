@@ -1,73 +1,8 @@
 import * as shared from '..'
-import type { Action, Deal, RecordType } from '..'
+import { archiveMoves, type ArchiveBookend } from './archiveMoves'
+import { brandingMoves } from './brandingMoves'
+import type { ActionName, Dice, InputOf, Moves } from './dice'
 import { plainProperty } from './memoryWorkspace'
-
-/** The test's choices, drawn in turn from one generated list of numbers. */
-export class Dice {
-  private rolled = 0
-
-  constructor(
-    readonly deal: Deal,
-    private readonly everything: shared.RecordSet,
-    private readonly rolls: readonly number[],
-  ) {}
-
-  below(limit: number): number {
-    return (this.rolls[this.rolled++ % this.rolls.length] ?? 0) % Math.max(1, limit)
-  }
-
-  one<const Value>(values: readonly Value[]): Value {
-    return values[this.below(values.length)] as Value
-  }
-
-  key<Key extends string>(labels: Record<Key, unknown>): Key {
-    return this.one(shared.keysOf(labels))
-  }
-
-  /** One of the deal's records or, where it has none of the type, an id that names nothing. */
-  id(type: RecordType): string {
-    const ids = this.deal.records[type].map(({ id }) => id)
-    return this.one(ids) ?? shared.derivedId(this.deal.transaction.id, 'missing')
-  }
-
-  maybe(type: RecordType): string | null {
-    return this.deal.records[type].length > 0 ? this.one([null, this.id(type)]) : null
-  }
-
-  findingIds(): string[] {
-    return [...new Set([this.id('finding'), this.id('finding')])].slice(this.below(2) - 2)
-  }
-
-  /** Some of a request's findings, so that most bids are ones that the request can take. */
-  cover(bidRequestId: string | undefined): string[] {
-    const asked = this.deal.bidRequests.find(({ id }) => id === bidRequestId)?.findingIds ?? []
-    return this.one([asked, asked, asked.slice(0, 1), this.findingIds()])
-  }
-
-  /** A document of any deal. */
-  anyDocument(): shared.DealDocument | undefined {
-    return this.one(this.everything.document)
-  }
-
-  text(): string {
-    return `Text ${this.below(1000)}`
-  }
-
-  date(): string {
-    return shared.shiftDate('2025-03-03', this.below(60))
-  }
-
-  fileKey(extension: string): string {
-    return `${String(this.below(1000)).padStart(64, '0')}.${extension}`
-  }
-}
-
-type Exports = typeof shared
-export type ActionName = {
-  [Name in keyof Exports]: Exports[Name] extends Action<never, unknown> ? Name : never
-}[keyof Exports]
-type InputOf<Name extends ActionName> =
-  Exports[Name] extends Action<infer Input, unknown> ? Omit<Input, 'transactionId'> : never
 
 const property = (dice: Dice): shared.PropertyInput => ({
   ...plainProperty,
@@ -125,16 +60,20 @@ const holiday = (dice: Dice): InputOf<'addHoliday'> => ({
   name: 'Office closed',
 })
 
-/** Those that start or end a workspace's deals. They are not drawn at random. */
+/** Those that start or end a workspace's deals, or need a team. They are not drawn at random. */
 type Bookend =
   | 'createLocalWorkspace'
   | 'createSharedWorkspace'
   | 'loadSampleDeal'
   | 'addProperty'
   | 'deleteProperty'
+  | 'assignDeal'
+  | ArchiveBookend
 
 /** A random input for each action. The type makes a new action a compile error until it is here. */
-export const moves: { [Name in Exclude<ActionName, Bookend>]: (dice: Dice) => InputOf<Name> } = {
+export const moves: Moves<Exclude<ActionName, Bookend>> = {
+  ...archiveMoves,
+  ...brandingMoves,
   editProperty: (dice) => ({ ...property(dice), propertyId: dice.id('property') }),
   addAnotherDeal: (dice) => ({ propertyId: dice.id('property'), side: 'buyer', clientId: null }),
   advanceStage: (dice) => ({ stage: dice.key(shared.stageLabels) }),

@@ -1,0 +1,3 @@
+import type { Moves } from './dice'
+
+export const brandingMoves: Moves<never> = {}
