@@ -28,11 +28,15 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  // The server that the sign-in screen offers on a phone.
+  extra: { serverUrl: process.env.SERVER_URL },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
     'expo-sqlite',
     'expo-font',
+    // The app's own backup rules already leave out the preferences that hold the token.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-localization',
     [
       'expo-splash-screen',

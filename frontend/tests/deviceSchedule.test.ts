@@ -23,7 +23,7 @@ async function setUp() {
   setClock('2025-03-03T18:00:00Z')
   const workspace = await openBareWorkspace('local', 'America/Chicago')
   const transactionId = await workspace.run(addProperty, plainProperty)
-  const schedule = new DeviceSchedule([workspace])
+  const schedule = new DeviceSchedule()
   const add = (title = 'Survey') =>
     workspace.run(addDeadline, {
       transactionId,
@@ -33,7 +33,7 @@ async function setUp() {
       reminderMinutes: 0,
     })
   async function start() {
-    stop = schedule.start()
+    stop = schedule.start([workspace])
     await schedule.reconcile()
   }
   return { workspace, transactionId, schedule, add, start }

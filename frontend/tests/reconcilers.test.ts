@@ -126,8 +126,8 @@ async function play(steps: Step[]) {
     await openBareWorkspace('brokerage', 'Pacific/Auckland'),
   ]
   for (const { run } of workspaces) await run(shared.addProperty, plainProperty)
-  const schedule = new DeviceSchedule(workspaces)
-  const stop = schedule.start()
+  const schedule = new DeviceSchedule()
+  const stop = schedule.start(workspaces)
   const inCalendar = new Set<string>()
 
   async function addToCalendar(

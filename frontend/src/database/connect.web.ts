@@ -1,4 +1,5 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite'
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite'
+import { releasePoolFiles, reservePoolFiles } from './browserFilePool'
 
 // Long enough for a reloading page to let go of its lock.
 const LOCK_WAIT_MS = 1500
@@ -27,8 +28,15 @@ export async function connect(fileName: string): Promise<SQLiteDatabase> {
     )
   }
   await (claim ??= claimThisTab())
+  await reservePoolFiles(fileName)
   const sqlite = await openDatabaseAsync(fileName)
   // No other connection exists, so SQLite can keep its page cache between transactions.
-  await sqlite.execAsync('PRAGMA locking_mode = EXCLUSIVE')
+  // Temporary files would each take a place in the pool.
+  await sqlite.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY')
   return sqlite
+}
+
+export async function deleteFile(fileName: string): Promise<void> {
+  await deleteDatabaseAsync(fileName)
+  releasePoolFiles(fileName)
 }

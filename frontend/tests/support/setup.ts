@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native'
+import { useAccount } from '@/services/account'
 import { formDrafts } from '@/stores/formDrafts'
 import { moveDeviceTo } from './clock'
 
@@ -14,6 +15,7 @@ beforeEach(() => {
   jest.useFakeTimers()
   moveDeviceTo('America/Chicago')
   formDrafts.clear()
+  useAccount.setState(useAccount.getInitialState())
 })
 afterAll(() => {
   jest.useRealTimers()

@@ -3,7 +3,7 @@ import { openWorkspace } from '@/services/openWorkspace'
 
 /** A workspace on the phone's disk, with no screens above it. */
 export async function openBareWorkspace(key: string, timeZone: string) {
-  const open = await openWorkspace(key, () => ({ id: 'local', name: 'You', role: 'owner' }))
+  const open = await openWorkspace(key)
 
   /** Throws the refusal, where there is one. */
   async function run<Input, Result>(action: Action<Input, Result>, input: Input) {

@@ -3,6 +3,9 @@ import { router } from 'expo-router'
 
 export const routes = {
   deals: '/',
+  signIn: '/sign-in',
+  workspaces: '/switch',
+  members: '/members',
   workspaceActivity: '/activity',
   person: (personId: string): string => `/people/${personId}`,
   /** `recordId` opens that record once its section shows. */
@@ -16,4 +19,10 @@ export const routes = {
 export function goBack(parent: string = routes.deals): void {
   if (router.canGoBack()) router.back()
   else router.replace(parent)
+}
+
+/** Leaves no screen to go back to, as when the workspace or the user changes. */
+export function startOverAt(route: string): void {
+  if (router.canDismiss()) router.dismissAll()
+  router.replace(route)
 }

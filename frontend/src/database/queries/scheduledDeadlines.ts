@@ -32,8 +32,13 @@ export function listDeadlinesToRemind(
   db: Database,
   from: DateString,
   until: DateString,
+  /** Null takes every deal. */
+  assignedUserId: string | null,
 ): Promise<ScheduledDeadline[]> {
   return scheduledDeadlines(db)
+    .$if(assignedUserId !== null, (query) =>
+      query.where('transaction.assignedUserId', '=', assignedUserId),
+    )
     .where('deadline.status', '=', 'open')
     .where('deadline.dueDate', '>=', from)
     .where(

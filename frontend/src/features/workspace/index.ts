@@ -1,5 +1,6 @@
-export * from './components/WorkspaceGate'
+export * from './components/WorkspaceProvider'
 export * from './hooks/useActionForm'
+export * from './hooks/useDeviceWorkspaces'
 export * from './hooks/useNow'
 export * from './hooks/useRead'
 export * from './hooks/useWorkspace'

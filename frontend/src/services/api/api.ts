@@ -17,7 +17,7 @@ import type {
   WorkspaceListing,
 } from '@deal-workspace/shared'
 import type { AxiosInstance, AxiosResponse } from 'axios'
-import { ApiError, httpClient, NOT_OUR_SERVER } from './http'
+import { ApiError, httpClient, NOT_OUR_SERVER, type Bearer } from './http'
 
 /** A hotel's login page, or any other site, answers 200 too. */
 async function bodyOf<Body>(call: Promise<AxiosResponse<Body>>): Promise<Body> {
@@ -59,8 +59,20 @@ export class Api {
     pull: (params) => bodyOf(this.http.get('/sync/pull', { params })),
   }
 
-  /** `http` adds the user's token to each call. */
-  constructor(readonly http: AxiosInstance) {}
+  /** Adds the user's token to each call. */
+  readonly http: AxiosInstance
+
+  constructor(
+    readonly server: string,
+    private readonly bearer: Bearer,
+  ) {
+    this.http = httpClient(server, bearer)
+  }
+
+  /** For transfers that the system makes, outside `http`. */
+  authorization(): string {
+    return this.bearer.authorization()
+  }
 
   refresh(): Promise<SignedIn> {
     return bodyOf(this.http.post('/auth/refresh', {}))
@@ -109,4 +121,11 @@ export class Api {
   async removeMember(workspaceId: string, userId: string): Promise<void> {
     await this.http.delete(`/workspaces/${workspaceId}/members/${userId}`)
   }
+}
+
+/** What ties a shared workspace on this device to its server. */
+export interface WorkspaceLink {
+  api: Api
+  workspaceId: string
+  userId: string
 }

@@ -8,7 +8,14 @@ import type { OpenWorkspace } from '../openWorkspace'
 import { linkToCalendar, reconcileCalendar } from './reconcileCalendar'
 import { reconcileReminders, type ReminderState } from './reconcileReminders'
 
-const relevantTypes: Topic[] = ['deadline', 'transaction', 'terms', 'property', 'workspace']
+const relevantTypes: Topic[] = [
+  'deadline',
+  'transaction',
+  'terms',
+  'property',
+  'workspace',
+  'member',
+]
 
 export interface ScheduleState extends ReminderState {
   reminderError: unknown
@@ -33,12 +40,12 @@ export class DeviceSchedule {
   private queue: Promise<unknown> = Promise.resolve()
   private next: { renew: boolean; done: Promise<void> } | undefined
   private hasAsked = false
-
-  constructor(private readonly workspaces: readonly OpenWorkspace[]) {}
+  private workspaces: readonly OpenWorkspace[] | undefined
 
   /** Reconciles now, after each write and on each return to the app. Returns how to stop. */
-  start(): () => void {
-    const stops = this.workspaces.map(({ store }) =>
+  start(workspaces: readonly OpenWorkspace[]): () => void {
+    this.workspaces = workspaces
+    const stops = workspaces.map(({ store }) =>
       store.onChange((touches) => void this.follow(touches)),
     )
     const foreground = AppState.addEventListener('change', (status) => {
@@ -58,8 +65,9 @@ export class DeviceSchedule {
       done: this.inTurn(async () => {
         const options = { renew: Boolean(this.next?.renew) }
         this.next = undefined
-        await this.updateReminders(options)
-        await this.updateCalendar()
+        if (!this.workspaces) return
+        await this.updateReminders(this.workspaces, options)
+        await this.updateCalendar(this.workspaces)
       }),
     }
     this.next.renew ||= renew
@@ -103,22 +111,25 @@ export class DeviceSchedule {
     if (permission === 'unasked' && hasReminders && !this.hasAsked) await this.askToNotify()
   }
 
-  private async updateReminders(options: { renew: boolean }): Promise<void> {
+  private async updateReminders(
+    workspaces: readonly OpenWorkspace[],
+    options: { renew: boolean },
+  ): Promise<void> {
     try {
       // After a failure, what the device lists cannot be trusted.
       const renew = options.renew || Boolean(this.state.getState().reminderError)
-      const reminders = await reconcileReminders(this.workspaces, { renew })
+      const reminders = await reconcileReminders(workspaces, { renew })
       this.state.setState({ ...reminders, reminderError: null })
     } catch (reminderError) {
       this.state.setState({ reminderError })
     }
   }
 
-  private async updateCalendar(): Promise<void> {
+  private async updateCalendar(workspaces: readonly OpenWorkspace[]): Promise<void> {
     if (calendar.kind === 'file') return
     try {
       let isCalendarDenied = this.state.getState().isCalendarDenied && !(await calendar.isAllowed())
-      for (const { store } of this.workspaces)
+      for (const { store } of workspaces)
         if (!(await reconcileCalendar(calendar, store.db))) isCalendarDenied = true
       this.state.setState({ isCalendarDenied, calendarError: null })
     } catch (calendarError) {

@@ -1,1 +1,2 @@
 export * from './deviceSchedule'
+export { withdrawCalendarEvents } from './reconcileCalendar'

@@ -2,7 +2,7 @@ import { calendarEventOf, type CalendarEvent } from '@deal-workspace/shared'
 import type { CalendarLink, Database } from '@/database'
 import { listCalendarLinks, removeCalendarLink, storeCalendarLink } from '@/database/calendarLinks'
 import { findScheduledDeadlines } from '@/database/queries/scheduledDeadlines'
-import type { DeviceCalendar } from '../calendar'
+import { calendar as calendarPort, type DeviceCalendar } from '../calendar'
 
 /** Marks deadlines as wanted in the calendar. The next reconciling makes or restores their events. */
 export async function linkToCalendar(db: Database, deadlineIds: readonly string[]): Promise<void> {
@@ -64,4 +64,17 @@ export async function reconcileCalendar(calendar: DeviceCalendar, db: Database):
   for (const entry of stale) await mend(calendar, db, entry).catch((error) => failures.push(error))
   if (failures.length > 0) throw failures[0]
   return true
+}
+
+/**
+ * Takes a workspace's events out of the calendar. Their links stay, so that the events return if
+ * the workspace does. Without the permission, they are beyond reach.
+ */
+export async function withdrawCalendarEvents(db: Database): Promise<void> {
+  const links = (await listCalendarLinks(db)).filter(({ eventId }) => eventId !== null)
+  const calendar = calendarPort
+  if (links.length === 0 || calendar.kind === 'file' || !(await calendar.isAllowed())) return
+  // An event that will not go must not keep the workspace's records on the device.
+  for (const link of links)
+    await mend(calendar, db, { link, event: null, isDeleted: false }).catch(() => undefined)
 }

@@ -1,19 +1,17 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
-import { Stack } from 'expo-router'
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useColorScheme, View } from 'react-native'
 import { SheetHost, Toasts } from '@/components/ui'
-import { PhotoRecovery } from '@/features/attachments'
-import { OnboardingScreen } from '@/features/onboarding'
 import { RemindersProvider } from '@/features/reminders'
-import { ScanRecovery } from '@/features/scans'
-import { WorkspaceGate } from '@/features/workspace'
+import { WorkspaceProvider } from '@/features/workspace'
+import { loadAccount } from '@/services/account'
 import { useDeviceSettings } from '@/stores/deviceSettings'
 import { darkPalette, fontFiles, lightPalette, ThemeProvider } from '@/theme'
+import { AppScreens } from './AppScreens'
 
 void preventAutoHideAsync()
 
@@ -40,7 +38,9 @@ export function AppRoot(): ReactElement {
   const isReady = hasSettings && (hasFonts || fontError !== null)
 
   useEffect(() => {
-    void Promise.resolve(useDeviceSettings.persist.rehydrate()).then(() => setHasSettings(true))
+    void Promise.allSettled([useDeviceSettings.persist.rehydrate(), loadAccount()]).then(() =>
+      setHasSettings(true),
+    )
   }, [])
   useEffect(() => {
     if (isReady) void hideAsync()
@@ -55,20 +55,13 @@ export function AppRoot(): ReactElement {
         <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
         <View role="main" style={{ flex: 1, overflow: 'hidden', backgroundColor: palette.canvas }}>
           {isReady && (
-            <WorkspaceGate onboarding={<OnboardingScreen />}>
+            <WorkspaceProvider>
               <RemindersProvider>
                 <SheetHost>
-                  <Stack
-                    screenOptions={{
-                      headerShown: false,
-                      contentStyle: { backgroundColor: palette.canvas },
-                    }}
-                  />
-                  <PhotoRecovery />
-                  <ScanRecovery />
+                  <AppScreens />
                 </SheetHost>
               </RemindersProvider>
-            </WorkspaceGate>
+            </WorkspaceProvider>
           )}
           <Toasts />
         </View>

@@ -1,12 +1,15 @@
 import { useEffect } from 'react'
 import type { FieldPath, FieldPathValue, FieldValues, UseFormReturn } from 'react-hook-form'
-import { formDrafts } from '@/stores/formDrafts'
+import { formDraftKey, formDrafts } from '@/stores/formDrafts'
+import { useOpenWorkspace } from './useWorkspace'
 
 /** Puts a form's edited fields aside when it unmounts, and back when it mounts again. */
 export function useFormDraft<Typed extends FieldValues, Values>(
   form: UseFormReturn<Typed, unknown, Values>,
-  key: string | undefined,
+  formKey: string | undefined,
 ): void {
+  const workspaceKey = useOpenWorkspace().key
+  const key = formKey && formDraftKey(workspaceKey, formKey)
   const { getFieldState, getValues, setValue } = form
   useEffect(() => {
     if (!key) return undefined

@@ -1,15 +1,14 @@
-import type { Actor, HolidayOverride, Workspace } from '@deal-workspace/shared'
+import type { Actor, Teammate } from '@deal-workspace/shared'
 import { createContext, use } from 'react'
-import type { OpenWorkspace } from '@/services/openWorkspace'
-import { useDeviceSettings } from '@/stores/deviceSettings'
+import type { OpenWorkspace, WorkspaceBasics } from '@/services/openWorkspace'
 
-export interface WorkspaceRecords {
-  workspace: Workspace
-  holidayOverrides: readonly HolidayOverride[]
+export interface ShownWorkspace extends WorkspaceBasics {
+  open: OpenWorkspace
+  actor: Actor
 }
 
 export const OpenWorkspaceContext = createContext<OpenWorkspace | null>(null)
-export const WorkspaceRecordsContext = createContext<WorkspaceRecords | null>(null)
+export const ShownWorkspaceContext = createContext<ShownWorkspace | null>(null)
 
 /** The workspace's database and files. */
 export function useOpenWorkspace(): OpenWorkspace {
@@ -18,17 +17,22 @@ export function useOpenWorkspace(): OpenWorkspace {
   return open
 }
 
-export function useWorkspace(): WorkspaceRecords {
-  const records = use(WorkspaceRecordsContext)
-  if (!records) throw new Error('No workspace is set up.')
-  return records
+/** For what is also mounted before any workspace is ready, as on the sign-in screen. */
+export function useShownWorkspace(): ShownWorkspace | null {
+  return use(ShownWorkspaceContext)
 }
 
-/** Whoever holds the device owns its local workspace. */
-export function localActor(name: string | null): Actor {
-  return { id: 'local', name: name ?? 'You', role: 'owner' }
+export function useWorkspace(): ShownWorkspace {
+  const shown = useShownWorkspace()
+  if (!shown) throw new Error('No workspace is set up.')
+  return shown
 }
 
 export function useActor(): Actor {
-  return localActor(useDeviceSettings((settings) => settings.profile.name))
+  return useWorkspace().actor
+}
+
+/** Everyone who is or was in the workspace, by name. The local workspace has nobody. */
+export function useTeammates(): readonly Teammate[] {
+  return useWorkspace().teammates
 }

@@ -1,0 +1,55 @@
+import { Stack } from 'expo-router'
+import { Fragment, useEffect, type ReactElement } from 'react'
+import { useSheets } from '@/components/ui'
+import { PhotoRecovery } from '@/features/attachments'
+import { ScanRecovery } from '@/features/scans'
+import { useShownWorkspace } from '@/features/workspace'
+import { useAccount, type AccountState } from '@/services/account'
+import { LOCAL_WORKSPACE_KEY } from '@/services/openWorkspace'
+import { useCompanion } from '@/stores/companion'
+import { usePalette } from '@/theme'
+import { WorkspaceGate } from './WorkspaceGate'
+
+const routesWithoutWorkspace = ['sign-in', 'switch']
+
+const usableKey = ({ activeKey, user }: AccountState): string | null =>
+  activeKey !== LOCAL_WORKSPACE_KEY && user?.isExpired ? null : activeKey
+
+/** The navigator. It stays mounted from one workspace to the next. */
+export function AppScreens(): ReactElement {
+  const { canvas } = usePalette()
+  const shownKey = useShownWorkspace()?.open.key
+  const { closeAll } = useSheets()
+
+  // Sheets close in the same render as the change, so none ever sees another workspace.
+  useEffect(
+    () =>
+      useAccount.subscribe((account, before) => {
+        if (usableKey(account) === usableKey(before)) return
+        closeAll()
+        useCompanion.setState({ byDeal: {} })
+      }),
+    [closeAll],
+  )
+
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas } }}
+        screenLayout={({ route, children }) =>
+          routesWithoutWorkspace.includes(route.name) ? (
+            children
+          ) : (
+            <WorkspaceGate>{children}</WorkspaceGate>
+          )
+        }
+      />
+      {shownKey && (
+        <Fragment key={shownKey}>
+          <PhotoRecovery />
+          <ScanRecovery />
+        </Fragment>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,17 @@
+import { closeDatabase, deleteDatabase } from '@/database'
+import type { OpenWorkspace } from '../openWorkspace'
+import { withdrawCalendarEvents } from '../reminders'
+import type { Fate } from './types'
+
+/** Takes a copy out of use. Returns whether it stays on the device, for its unsent work. */
+export async function closeCopy(open: OpenWorkspace, fate: Fate): Promise<boolean> {
+  const { db } = open.store
+  try {
+    await withdrawCalendarEvents(db)
+    if (fate === 'shelve') return true
+  } finally {
+    await closeDatabase(db)
+  }
+  await deleteDatabase(open.key)
+  return false
+}

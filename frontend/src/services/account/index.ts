@@ -1,0 +1,6 @@
+export { ownCopies, useAccount, type AccountState } from './accountState'
+export { apiFor } from './credential'
+export * from './deviceWorkspaces'
+export * from './memberships'
+export * from './signIn'
+export type { DeviceUser } from './types'

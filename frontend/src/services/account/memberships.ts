@@ -1,0 +1,50 @@
+import { derivedId, type JoinedWorkspace, type WorkspaceListing } from '@deal-workspace/shared'
+import { LOCAL_WORKSPACE_KEY } from '../openWorkspace'
+import { isSameHolder, ownCopies, storeAccount, useAccount } from './accountState'
+import { apiFor } from './credential'
+import { updateUser } from './signIn'
+import type { Holder } from './types'
+
+/** Asks the server for the user's workspaces and invites, and keeps the list for offline use. */
+export async function refreshListing(holder: Holder): Promise<WorkspaceListing> {
+  const listing = await apiFor(holder).listWorkspaces()
+  if (isSameHolder(holder, useAccount.getState().user)) {
+    await storeAccount({ joined: listing.workspaces })
+    await updateUser(listing.account)
+  }
+  return listing
+}
+
+/** Shows a shared workspace, and keeps a copy of it on this device from now on. */
+export async function enterWorkspace(
+  { server, userId }: Holder,
+  { id: workspaceId, name }: Pick<JoinedWorkspace, 'id' | 'name'>,
+): Promise<void> {
+  const { user, copies } = useAccount.getState()
+  const key = derivedId(workspaceId, `${userId} ${server}`)
+  const copy = { key, server, userId, workspaceId, name }
+  if (!isSameHolder(copy, user)) return
+  await storeAccount({
+    activeKey: key,
+    copies: [...copies.filter((other) => other.key !== key), copy],
+  })
+}
+
+/** Shows a workspace that is on this device. False where this user has none with that key. */
+export function showWorkspace(key: string): boolean {
+  const isKnown =
+    key === LOCAL_WORKSPACE_KEY || ownCopies(useAccount.getState()).some((copy) => copy.key === key)
+  if (isKnown) void storeAccount({ activeKey: key })
+  return isKnown
+}
+
+/** For a member who was removed: erases all that the device holds of the workspace. */
+export async function discardWorkspace(key: string): Promise<void> {
+  const { copies, joined, activeKey } = useAccount.getState()
+  const discarded = copies.find((copy) => copy.key === key)
+  await storeAccount({
+    activeKey: activeKey === key ? LOCAL_WORKSPACE_KEY : activeKey,
+    joined: joined.filter(({ id }) => id !== discarded?.workspaceId),
+    copies: copies.map((copy) => (copy === discarded ? { ...copy, fate: 'erase' } : copy)),
+  })
+}

@@ -1,0 +1,32 @@
+import type { Account } from '@deal-workspace/shared'
+
+/** The one place where the token is kept. */
+export interface Secret {
+  read(): Promise<string | null>
+  write(text: string): Promise<void>
+  erase(): Promise<void>
+}
+
+/** A user on a server. */
+export interface Holder {
+  server: string
+  userId: string
+}
+
+export interface DeviceUser extends Holder, Omit<Account, 'id'> {
+  /** The server has refused their token. Their work waits for them to sign in again. */
+  isExpired: boolean
+}
+
+/** A shelved copy is kept for its user if it holds unsent work, and is otherwise erased too. */
+export type Fate = 'shelve' | 'erase'
+
+/** One user's copy of a shared workspace on this device. */
+export interface WorkspaceCopy extends Holder {
+  /** Names its database and its files folder. */
+  key: string
+  workspaceId: string
+  name: string
+  /** What is still to be done with it, now that it is out of use. */
+  fate?: Fate
+}
