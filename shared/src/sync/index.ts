@@ -1,5 +1,6 @@
 export * from './memberEntry'
 export { affectsDependents, changesCounting } from './mergedDeals'
+export * from './offers'
 export { reasonOf } from './overwritten'
 export * from './protocol'
 export { PushJudge, type Held } from './pushJudge'

@@ -13,8 +13,8 @@ import type { Role } from '../roles'
 export const SYNC_PROTOCOL = 1
 
 export const MAX_PUSH_ACTIONS = 500
-export const MAX_PUSH_BYTES = 24 * 1024 * 1024
-/** At three bytes a character, an action of this length still fits in a push. */
+export const MAX_PUSH_BYTES = 32 * 1024 * 1024
+/** At three bytes a character, an action of this length still fits in a push behind smaller ones. */
 export const MAX_ACTION_CHARACTERS = 8_000_000
 
 /** The base of a record that no action has written yet. */

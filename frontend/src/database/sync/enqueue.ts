@@ -3,6 +3,7 @@ import {
   MAX_ACTION_CHARACTERS,
   NO_ACTION,
   refuse,
+  type ActivityEntry,
   type Applied,
   type Change,
   type PushedAction,
@@ -21,6 +22,22 @@ async function basesOf(db: Database, changes: readonly Change[]): Promise<Map<st
       sql` UNION ALL `,
     )}`.execute(db)
   return new Map(rows.map(({ id, writtenBy }) => [id, writtenBy]))
+}
+
+/** A deal that is copied in again brings entries that the workspace already has. */
+async function newEntries(
+  db: Database,
+  entries: readonly ActivityEntry[],
+): Promise<ActivityEntry[]> {
+  const imported = entries.filter(({ importedBy }) => importedBy !== null)
+  if (imported.length === 0) return [...entries]
+  const held = await db
+    .selectFrom('activityEntry')
+    .select('id')
+    .where('id', 'in', listOf(imported.map(({ id }) => id)))
+    .execute()
+  const heldIds = new Set(held.map(({ id }) => id))
+  return entries.filter(({ id }) => !heldIds.has(id))
 }
 
 export async function addToQueue(trx: Database, action: PushedAction): Promise<void> {
@@ -54,7 +71,7 @@ export async function enqueue(
     base: bases.get(id) ?? NO_ACTION,
     latestVersion: version,
   }))
-  const action = { id: actionId, rows, entries: [...entries] }
+  const action = { id: actionId, rows, entries: await newEntries(trx, entries) }
   if (JSON.stringify(action).length > MAX_ACTION_CHARACTERS) {
     refuse('That changes too many records at once for a shared workspace. Nothing was changed.')
   }

@@ -1,0 +1,93 @@
+import {
+  SYNC_PROTOCOL,
+  type PullRequest,
+  type PullResponse,
+  type Restored,
+  type SyncTransport,
+} from '@deal-workspace/shared'
+import type { Database } from '@/database/schema'
+import { stage } from '@/database/sync/incoming'
+import { offerMissing } from '@/database/sync/offerMissing'
+import { nextBatch, recordAnswers } from '@/database/sync/queue'
+import { settle } from '@/database/sync/settle'
+import { readSyncState, updateSyncState, type SyncState } from '@/database/sync/state'
+import { syncTouch, type Touch } from '@/database/touches'
+import type { WorkspaceStore } from '@/database/workspaceStore'
+
+type Page = Exclude<PullResponse, Restored>
+
+const minuteOf = (instant: string | null): string | undefined => instant?.slice(0, 16)
+
+async function startComparing(db: Database): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await trx.deleteFrom('incomingPage').execute()
+    await updateSyncState(trx, { cursor: null, phase: 'comparing' })
+  })
+}
+
+/**
+ * Commits a page with its cursor. Records change only once the pull is whole and no edit is unsent,
+ * so the screens never show half an action, and a pull never overwrites an edit. Returns what
+ * changed, or null while there is more to do.
+ */
+function takePage(
+  store: WorkspaceStore,
+  { items, cursor, hasMore }: Page,
+): Promise<Touch[] | null> {
+  const context = store.newContext()
+  return store.db.transaction().execute(async (trx) => {
+    const state = await readSyncState(trx)
+    if (hasMore || state.phase === 'comparing' || state.unanswered > 0) {
+      await stage(trx, items)
+      await updateSyncState(trx, { cursor })
+      if (!hasMore && state.phase === 'comparing') await offerMissing(trx, context)
+      return null
+    }
+    const hasNews = items.length > 0 || state.isUnsettled || state.phase !== 'following'
+    const touches = hasNews ? await settle(trx, items, state, context.actor.id) : [syncTouch]
+    await updateSyncState(trx, { cursor, syncedAt: context.now })
+    return touches
+  })
+}
+
+/** An idle sync writes to the disk at most once a minute. */
+function isIdle(state: SyncState, page: Page, now: string): boolean {
+  return (
+    page.cursor === state.cursor && !state.isUnsettled && minuteOf(state.syncedAt) === minuteOf(now)
+  )
+}
+
+/**
+ * Pushes the queue and pulls until the device matches the server. It can be cut off anywhere and
+ * run again, but never twice at once for one store. It throws whatever the transport throws.
+ */
+export async function syncOnce(
+  store: WorkspaceStore,
+  transport: SyncTransport,
+  workspaceId: string,
+): Promise<void> {
+  const { db } = store
+  for (;;) {
+    const state = await readSyncState(db)
+    const request: PullRequest = {
+      workspaceId,
+      protocol: SYNC_PROTOCOL,
+      since: state.cursor ?? undefined,
+    }
+    const response =
+      state.unanswered > 0 && state.phase !== 'comparing'
+        ? await transport.push({ ...request, actions: await nextBatch(db) })
+        : await transport.pull(request)
+
+    if ('isRestored' in response) {
+      await startComparing(db)
+      await store.announce([syncTouch])
+    } else if ('answers' in response) {
+      await recordAnswers(db, response.answers, response.cursor)
+    } else {
+      if (isIdle(state, response, store.newContext().now)) return
+      const touches = await takePage(store, response)
+      if (touches) return store.announce(touches)
+    }
+  }
+}
