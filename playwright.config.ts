@@ -24,8 +24,9 @@ export default defineConfig({
     launchOptions: { executablePath: findBrowser() },
   },
   webServer: {
-    command: 'npx tsx backend/src/main.ts',
+    command: 'node --import tsx e2e/support/serve.ts',
     port,
-    env: { PORT: String(port), HOST: 'localhost' },
+    env: { PORT: String(port) },
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
   },
 })

@@ -1,20 +1,26 @@
-import type { AddressInfo } from 'node:net'
-import { fileURLToPath } from 'node:url'
-import Fastify from 'fastify'
+import { buildServer } from './buildServer'
 import { readConfig } from './core/config'
-import { webAppRouter } from './routers/webApp'
+
+/** How long requests in flight get to finish. A device sends again whatever is cut off. */
+const SHUTDOWN_GRACE_MS = 8000
 
 try {
-  const { host, port } = readConfig(process.env)
-  const server = Fastify()
-  await server.register(webAppRouter, {
-    root: fileURLToPath(new URL('../../frontend/dist/web', import.meta.url)),
-  })
-  await server.listen({ host, port })
-  console.log(
-    `Deal Workspace is running at http://${host}:${(server.server.address() as AddressInfo).port}`,
-  )
+  const config = readConfig(process.env)
+  const { server, backend } = await buildServer(config)
+  await server.listen({ host: config.host, port: config.port })
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      setTimeout(() => process.exit(), SHUTDOWN_GRACE_MS).unref()
+      void server.close()
+    })
+  }
+  console.log(`Deal Workspace is running at ${backend.publicUrl()}`)
+  console.log(`Shared workspaces keep their files in ${config.dataDir}`)
 } catch (error) {
-  console.error(`Deal Workspace could not start. Check PORT and HOST.\n${(error as Error).message}`)
-  process.exitCode = 1
+  // A refused connection to a name with several addresses has only a code.
+  const { message, code } = error as NodeJS.ErrnoException
+  console.error(
+    `Deal Workspace could not start. Check the settings in docs/hosting.md.\n${message || code}`,
+  )
+  process.exit(1)
 }

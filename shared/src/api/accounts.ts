@@ -13,6 +13,12 @@ export const accountEmailField = z
   .transform((typed) => emailKey(bareEmail(typed)))
   .pipe(z.email({ pattern: z.regexes.html5Email, error: EMAIL_HINT }).regex(/@.*\./, EMAIL_HINT))
 
+/** Names go into mail and the server's log, where a control character could pass for markup. */
+export const plainLineField = lineField.regex(
+  /^[^\u0000-\u001f\u007f-\u009f]*$/,
+  'Use one line of plain text.',
+)
+
 const passwordField = z.string().max(MAX_LINE_LENGTH, `Use at most ${MAX_LINE_LENGTH} characters.`)
 
 const newPasswordField = passwordField.min(
@@ -45,7 +51,7 @@ export interface SignedIn {
  * Signing in is the next step.
  */
 export const signUpSchema = z.object({
-  name: lineField,
+  name: plainLineField,
   email: accountEmailField,
   password: newPasswordField,
 })
@@ -77,6 +83,6 @@ export type RedeemLinkRequest = z.infer<typeof redeemLinkSchema>
  */
 export const newPasswordSchema = z.object({
   password: newPasswordField,
-  name: lineField.optional(),
+  name: plainLineField.optional(),
 })
 export type NewPasswordRequest = z.infer<typeof newPasswordSchema>

@@ -35,6 +35,8 @@ export interface IssuedInvite extends SentInvite {
   code: string
   /** The code with how to use it: the text of the mail, for the share sheet. */
   invitation: string
+  /** False where the server has no mail set up or sending failed, so the owner must pass it on. */
+  isMailed: boolean
 }
 
 /** `POST /invites/accept` answers a `JoinedWorkspace`, or 410. */

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { workspaceSchema } from '../records'
 import type { Role } from '../roles'
-import type { Account } from './accounts'
+import { plainLineField, type Account } from './accounts'
 
 export interface JoinedWorkspace {
   id: string
@@ -27,6 +27,6 @@ export interface WorkspaceListing {
 
 /** `POST /workspaces` answers 201 with a `JoinedWorkspace`. Region and zone are the device's. */
 export const newWorkspaceSchema = workspaceSchema
-  .pick({ name: true, brokerage: true, timeZone: true })
-  .extend({ region: z.string().max(10).nullable() })
+  .pick({ brokerage: true, timeZone: true })
+  .extend({ name: plainLineField, region: z.string().max(10).nullable() })
 export type NewWorkspaceRequest = z.infer<typeof newWorkspaceSchema>

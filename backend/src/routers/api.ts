@@ -1,0 +1,32 @@
+import cors from '@fastify/cors'
+import { validatorCompiler } from 'fastify-type-provider-zod'
+import { accountRouter } from './account'
+import { healthRouter } from './health'
+import { registerRateLimits } from './rateLimits'
+import { requireToken } from './requireToken'
+import { signInRouter } from './signIn'
+import type { Router } from './types'
+
+const openRouters = [healthRouter, signInRouter]
+const signedInRouters = [accountRouter]
+
+export const apiRouter: Router = async (server, { backend }) => {
+  server.setValidatorCompiler(validatorCompiler)
+  // Any origin may call, since a call carries its own token and no cookie is ever set.
+  await server.register(cors, {
+    origin: '*',
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Retry-After'],
+    maxAge: 7200,
+  })
+  await registerRateLimits(server, backend)
+  server.addHook('onRequest', async (_, reply) => {
+    void reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' })
+  })
+
+  for (const router of openRouters) await server.register(router, { backend })
+  await server.register(async (signedIn) => {
+    requireToken(signedIn, backend.db)
+    for (const router of signedInRouters) await signedIn.register(router, { backend })
+  })
+}
