@@ -9,7 +9,11 @@ import { loadSnapshot } from './loadSnapshot'
 import { listOf, upsertRows } from './rows'
 import type { Database } from './schema'
 
-async function dealsShowing(db: Database, changes: readonly Change[]): Promise<string[]> {
+const CARDS_AT_ONCE = 200
+
+export type ChangedRecord = Pick<Change, 'type' | 'id' | 'transactionId'>
+
+async function dealsShowing(db: Database, changes: readonly ChangedRecord[]): Promise<string[]> {
   const shown = changes.filter(({ type }) => dealCardSources.includes(type))
   const idsOf = (wanted: Change['type']): string[] =>
     shown.filter(({ type }) => type === wanted).map(({ id }) => id)
@@ -31,9 +35,19 @@ async function dealsShowing(db: Database, changes: readonly Change[]): Promise<s
 }
 
 /** Rewrites the Deals List's rows for the deals that these stored changes show in. */
-export async function refreshDealCards(db: Database, changes: readonly Change[]): Promise<void> {
-  const transactionIds = [...new Set(await dealsShowing(db, changes))]
-  if (transactionIds.length === 0) return
+export async function refreshDealCards(
+  db: Database,
+  changes: readonly ChangedRecord[],
+): Promise<void> {
+  await storeDealCards(db, [...new Set(await dealsShowing(db, changes))])
+}
+
+export async function storeDealCards(db: Database, transactionIds: string[]): Promise<void> {
+  for (let first = 0; first < transactionIds.length; first += CARDS_AT_ONCE)
+    await storeBatch(db, transactionIds.slice(first, first + CARDS_AT_ONCE))
+}
+
+async function storeBatch(db: Database, transactionIds: string[]): Promise<void> {
   const index = new RecordIndex(
     (await loadSnapshot(db, { transactionIds }, dealCardSources)).records,
   )
