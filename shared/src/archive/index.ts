@@ -1,1 +1,3 @@
-export {}
+export * from './backupFormat'
+export * from './backupLayout'
+export * from './dealFile'

@@ -41,5 +41,7 @@ export function portableFileName(name: string): string {
   const [, stem = '', extension = ''] = /^([^]*?)(\.[a-z0-9]{1,8})?$/i.exec(name) ?? []
   const plain = tidySpaces(stem.replace(/[\p{Cc}\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#]/gu, ' '))
   const short = shorten(plain.replace(/^[. ]+/, ''), MOST_NAME_CHARACTERS).replace(/[. ]+$/, '')
-  return `${short || 'File'}${extension}`
+  // Windows keeps these names for devices, with any extension.
+  const allowed = short.replace(/^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i, '$1_')
+  return `${allowed || 'File'}${extension}`
 }
