@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File } from 'expo-file-system'
+import { File, FileMode } from 'expo-file-system'
 import type { PickedFile, PickOptions } from './types'
 
 /** Empty where the user backed out. */
@@ -16,6 +16,15 @@ export async function pickFiles({ types, multiple }: PickOptions = {}): Promise<
       // The picker's own figure is missing for some cloud providers.
       size: copy.size,
       read: () => copy.bytes(),
+      async readRange(offset, length) {
+        const handle = copy.open(FileMode.ReadOnly)
+        try {
+          handle.offset = offset
+          return handle.readBytes(length)
+        } finally {
+          handle.close()
+        }
+      },
       discard() {
         if (copy.exists) copy.delete()
       },

@@ -9,6 +9,8 @@ export async function pickFiles({ types, multiple }: PickOptions = {}): Promise<
           name: file.name,
           size: file.size,
           read: async () => new Uint8Array(await file.arrayBuffer()),
+          readRange: async (offset, length) =>
+            new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
           discard: () => URL.revokeObjectURL(uri),
         }
       : [],

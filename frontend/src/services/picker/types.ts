@@ -11,6 +11,8 @@ export interface PickedFile {
   /** Measured without reading the file. */
   size: number
   read(): Promise<Bytes>
+  /** For a file that may be too large for memory. */
+  readRange(offset: number, length: number): Promise<Bytes>
   /** Removes the picker's temporary copy. Call it once the file is stored or refused. */
   discard(): void
 }
