@@ -1,18 +1,15 @@
-import type { ColumnType, Kysely } from 'kysely'
-
-/** PostgreSQL's driver reads a bigint as text. */
-type Counter = ColumnType<number | string, number, number>
+import type { Kysely } from 'kysely'
 
 export interface FeedTables {
   /** A workspace's counter. Each write locks this row, so writes commit in the counter's order. */
-  feedHead: { workspaceId: string; head: Counter; token: string }
+  feedHead: { workspaceId: string; head: number; token: string }
   /** Each state that the head has had. A cursor that names none comes from before a restore. */
-  feedWrite: { workspaceId: string; head: Counter; token: string }
+  feedWrite: { workspaceId: string; head: number; token: string }
   /** The latest state of each record, entry, member and file. `body` is what a pull sends. */
   feedItem: {
     workspaceId: string
     key: string
-    position: Counter
+    position: number
     groupId: string | null
     dependsOn: string | null
     body: string

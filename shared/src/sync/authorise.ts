@@ -1,18 +1,17 @@
 import { refuse } from '../actions/refusal'
 import type { Change } from '../actions/types'
 import type { ActivityEntry, Transaction } from '../records'
-import { checkRole, mayEditDeal, type Actor } from '../roles'
+import { checkRole, mayEditDeal, touchedPropertyIds, type Actor } from '../roles'
 import type { PushedAction, PushedRow } from './protocol'
-import { outsideLinkOf, type ServerCopy } from './serverCopy'
+import type { ServerCopy } from './serverCopy'
 
-/** The stored deals that these rows are in, with each deal of the properties that they touch. */
-function storedDeals(rows: readonly PushedRow[], copy: ServerCopy): Transaction[] {
-  const ids = rows.flatMap((row) => {
-    const propertyId =
-      row.type === 'property' ? row.id : row.type === 'transaction' && outsideLinkOf(row)
-    return [row.transactionId ?? [], propertyId ? copy.dealsDependingOn(propertyId) : []].flat()
-  })
-  return [...new Set(ids)].flatMap((id) => copy.find('transaction', id) ?? [])
+/** The stored deals that these changes are in, with each deal of the properties that they touch. */
+function storedDeals(changes: readonly Change[], copy: ServerCopy): Transaction[] {
+  const ids = new Set([
+    ...changes.flatMap(({ transactionId }) => transactionId ?? []),
+    ...touchedPropertyIds(changes).flatMap((id) => copy.dealsDependingOn(id)),
+  ])
+  return [...ids].flatMap((id) => copy.find('transaction', id) ?? [])
 }
 
 function checkEntry(entry: ActivityEntry, action: PushedAction, actor: Actor): void {
@@ -44,7 +43,7 @@ export function authorise(
     const before = current?.record ?? null
     return { ...row, before, after: before && willNotApply(row) ? before : row.record }
   })
-  checkRole(actor, changes, storedDeals(action.rows, copy))
+  checkRole(actor, changes, storedDeals(changes, copy))
 
   for (const entry of action.entries) {
     checkEntry(entry, action, actor)

@@ -12,6 +12,7 @@ import type { Role } from '../roles'
 /** Raised whenever a record's fields or these messages change. Both sides must agree on it. */
 export const SYNC_PROTOCOL = 1
 
+export const MAX_PULL_ITEMS = 2000
 export const MAX_PUSH_ACTIONS = 500
 export const MAX_PUSH_BYTES = 32 * 1024 * 1024
 /** At three bytes a character, an action of this length still fits in a push behind smaller ones. */
@@ -47,16 +48,20 @@ export const pushedActionSchema = z.object({
 })
 export type PushedAction = z.infer<typeof pushedActionSchema>
 
-export const pullRequestSchema = z.object({
+const syncRequestSchema = z.object({
   workspaceId: idField,
   protocol: z.coerce.number<number>().int(),
   /** The cursor of the last answer. Left out, a pull starts from the beginning. */
   since: z.string().max(200).optional(),
 })
-export type PullRequest = z.infer<typeof pullRequestSchema>
+
+export const pullRequestSchema = syncRequestSchema.extend({
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PULL_ITEMS).default(MAX_PULL_ITEMS),
+})
+export type PullRequest = z.input<typeof pullRequestSchema>
 
 /** Each action is checked alone later, so that a bad one is refused without blocking the rest. */
-export const pushRequestSchema = pullRequestSchema.extend({
+export const pushRequestSchema = syncRequestSchema.extend({
   actions: z
     .array(z.looseObject({ id: idField }))
     .max(MAX_PUSH_ACTIONS, `A push carries at most ${MAX_PUSH_ACTIONS} actions.`),

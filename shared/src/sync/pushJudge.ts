@@ -1,4 +1,4 @@
-import { Refusal, refuse } from '../actions/refusal'
+import { Refusal, refusalOf, refuse } from '../actions/refusal'
 import type { ActionContext, Tombstone } from '../actions/types'
 import { fileKeysOf, type ActivityEntry, type AnyRecord } from '../records'
 import { authorise } from './authorise'
@@ -13,6 +13,7 @@ import {
   type RecordItem,
   type Verdict,
 } from './protocol'
+import type { ReadAction } from './readAction'
 import { outsideLinkOf, type ServerCopy } from './serverCopy'
 
 const TEAMMATE_WON = 'A teammate changed the same record.'
@@ -24,16 +25,6 @@ export interface Held {
   copy: ServerCopy
   receipts: Map<string, Receipt>
   entryIds: Set<string>
-}
-
-/** Runs `work`, and returns the refusal that stopped it. */
-function refusalOf(work: () => void): Refusal | undefined {
-  try {
-    return void work()
-  } catch (error) {
-    if (error instanceof Refusal) return error
-    throw error
-  }
 }
 
 /** Judges a push's actions in order, each whole, and collects what the server must store. */
@@ -57,7 +48,7 @@ export class PushJudge {
   }
 
   /** An action that has a receipt gets the same answer again, and changes nothing. */
-  judge(id: string, action: PushedAction | Refusal): Verdict {
+  judge({ id, content: action }: ReadAction): Verdict {
     const earlier = this.held.receipts.get(id)
     if (earlier) return earlier
     const { actor } = this.context
