@@ -7,6 +7,7 @@ import {
   type ActivityEntry,
   type Actor,
   type EntryItem,
+  type FileItem,
   type MemberItem,
   type NewSharedWorkspace,
   type Teammate,
@@ -75,13 +76,19 @@ export async function markFile(
   key: string,
   { isAwaited }: { isAwaited: boolean },
 ): Promise<void> {
-  const item = { type: 'file', id: key, isAwaited } as const
+  const item: FileItem = { type: 'file', id: key, isAwaited }
   const writer = await FeedWriter.lock(trx, workspaceId)
-  const [before] = await writer.feed.itemsBy<typeof item>('key', [feedKeyOf(item)])
-  // A file that nothing has named is awaited by nobody.
+  const [before] = await writer.feed.itemsBy<FileItem>('key', [feedKeyOf(item)])
+  // Asking for a file that nothing has named must not add it to the feed.
   if ((before?.isAwaited ?? true) !== isAwaited) await writer.publish([item])
 }
 
 export async function workspaceRecords(db: Db, ids: readonly string[]): Promise<Workspace[]> {
   return (await workspaceItems(db, ids)).map(({ record }) => record as Workspace)
+}
+
+export async function isFileAwaited(db: Db, workspaceId: string, key: string): Promise<boolean> {
+  const feed = new FeedRepository(db, workspaceId)
+  const [file] = await feed.itemsBy<FileItem>('key', [feedKeyOf({ type: 'file', id: key })])
+  return file?.isAwaited ?? false
 }
