@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely'
+import type { SchemaModule } from 'kysely'
 
 export interface FeedTables {
   /** A workspace's counter. Each write locks this row, so writes commit in the counter's order. */
@@ -17,8 +17,7 @@ export interface FeedTables {
   receipt: { workspaceId: string; actionId: string; body: string }
 }
 
-export async function createFeedTables(db: Kysely<unknown>): Promise<void> {
-  const { schema } = db
+export async function createFeedTables({ schema }: { schema: SchemaModule }): Promise<void> {
   await schema
     .createTable('feedHead')
     .addColumn('workspaceId', 'text', (column) => column.primaryKey())

@@ -1,5 +1,6 @@
 import type { Role, Teammate } from '@deal-workspace/shared'
 import type { Kysely } from 'kysely'
+import type { FeedTables } from './feedTables'
 
 export interface AccountRow {
   id: string
@@ -50,7 +51,7 @@ interface AttemptRow {
   expiresAt: string
 }
 
-export interface Tables {
+export interface Tables extends FeedTables {
   account: AccountRow
   token: TokenRow
   magicLink: MagicLinkRow

@@ -5,10 +5,11 @@ import { healthRouter } from './health'
 import { registerRateLimits } from './rateLimits'
 import { requireToken } from './requireToken'
 import { signInRouter } from './signIn'
+import { syncRouter } from './sync'
 import type { Router } from './types'
 
 const openRouters = [healthRouter, signInRouter]
-const signedInRouters = [accountRouter]
+const signedInRouters = [syncRouter, accountRouter]
 
 export const apiRouter: Router = async (server, { backend }) => {
   server.setValidatorCompiler(validatorCompiler)

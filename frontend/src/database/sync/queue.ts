@@ -10,17 +10,17 @@ import type { Database } from '../schema'
 import { stage } from './incoming'
 import { updateSyncState } from './state'
 
-// Small enough to cross a poor connection within the timeout. A larger action goes alone.
+// A larger action goes alone.
 const BATCH_CHARACTERS = MAX_ACTION_CHARACTERS / 16
 
 /** The oldest actions that have no answer yet, each row with its record's latest queued version. */
-export async function nextBatch(db: Database): Promise<PushedAction[]> {
+export async function nextBatch(db: Database, share: number): Promise<PushedAction[]> {
   const { rows } = await sql<{ body: string }>`
     SELECT body FROM queuedAction WHERE position IN (
       SELECT position FROM (
         SELECT position, SUM(size) OVER (ORDER BY position) - size AS sizeBefore
         FROM queuedAction WHERE status IS NULL ORDER BY position LIMIT ${MAX_PUSH_ACTIONS}
-      ) WHERE sizeBefore < ${BATCH_CHARACTERS}
+      ) WHERE sizeBefore < ${BATCH_CHARACTERS * share}
     ) ORDER BY position`.execute(db)
   const actions = rows.map(({ body }) => JSON.parse(body) as PushedAction)
   const changed = actions.flatMap((action) => action.rows)

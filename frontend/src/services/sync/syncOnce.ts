@@ -1,6 +1,6 @@
 import {
+  MAX_PULL_ITEMS,
   SYNC_PROTOCOL,
-  type PullRequest,
   type PullResponse,
   type Restored,
   type SyncTransport,
@@ -15,6 +15,8 @@ import { syncTouch, type Touch } from '@/database/touches'
 import type { WorkspaceStore } from '@/database/workspaceStore'
 
 type Page = Exclude<PullResponse, Restored>
+
+const MOST_HALVINGS = 6
 
 const minuteOf = (instant: string | null): string | undefined => instant?.slice(0, 16)
 
@@ -60,24 +62,28 @@ function isIdle(state: SyncState, page: Page, now: string): boolean {
 /**
  * Pushes the queue and pulls until the device matches the server. It can be cut off anywhere and
  * run again, but never twice at once for one store. It throws whatever the transport throws.
+ * Each of `setbacks`, the failures in a row so far, halves the size of a message, and each success
+ * doubles it again, so that a slow connection still gets through within the timeout.
  */
 export async function syncOnce(
   store: WorkspaceStore,
   transport: SyncTransport,
   workspaceId: string,
+  setbacks = 0,
 ): Promise<void> {
   const { db } = store
-  for (;;) {
+  for (let halvings = Math.min(setbacks, MOST_HALVINGS); ; halvings--) {
+    const share = 2 ** -Math.max(0, halvings)
     const state = await readSyncState(db)
-    const request: PullRequest = {
+    const request = {
       workspaceId,
       protocol: SYNC_PROTOCOL,
       since: state.cursor ?? undefined,
     }
     const response =
       state.unanswered > 0 && state.phase !== 'comparing'
-        ? await transport.push({ ...request, actions: await nextBatch(db) })
-        : await transport.pull(request)
+        ? await transport.push({ ...request, actions: await nextBatch(db, share) })
+        : await transport.pull({ ...request, limit: Math.ceil(MAX_PULL_ITEMS * share) })
 
     if ('isRestored' in response) {
       await startComparing(db)
