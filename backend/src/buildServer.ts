@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises'
 import type { AddressInfo } from 'node:net'
 import { fileURLToPath } from 'node:url'
 import Fastify, { type FastifyInstance } from 'fastify'
@@ -6,10 +5,12 @@ import type { Backend, Log } from './core/backend'
 import type { Config } from './core/config'
 import { answerErrors } from './core/errors'
 import { createMailer } from './core/mailer'
-import { MINUTE_MS } from './core/time'
+import { HOUR_MS, MINUTE_MS } from './core/time'
 import { openDatabase } from './db'
+import { prepareFileFolders } from './repositories/files'
 import { apiRouter } from './routers/api'
 import { webAppRouter } from './routers/webApp'
+import { clearLeftovers } from './services/housekeeping'
 
 const WEB_BUILD = fileURLToPath(new URL('../../frontend/dist/web', import.meta.url))
 
@@ -29,14 +30,21 @@ export async function buildServer(
     // Only a silent connection is dropped, so a large file can take as long as it needs.
     connectionTimeout: 2 * MINUTE_MS,
   })
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 })
+  await prepareFileFolders(config.dataDir)
   const backend: Backend = {
     config,
     db: await openDatabase(config.database, log),
     mailer: createMailer(config, log),
     publicUrl: () => config.publicUrl ?? ownAddress(server, config.host),
   }
-  server.addHook('onClose', () => backend.db.destroy())
+  const tidy = (): Promise<void> =>
+    clearLeftovers(backend).catch((error) => log.error('Clearing expired data failed.', error))
+  await tidy()
+  const hourly = setInterval(tidy, HOUR_MS).unref()
+  server.addHook('onClose', async () => {
+    clearInterval(hourly)
+    await backend.db.destroy()
+  })
   answerErrors(server, log)
   void server.register(apiRouter, { backend })
   void server.register(webAppRouter, { root: WEB_BUILD })

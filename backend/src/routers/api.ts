@@ -1,15 +1,19 @@
 import cors from '@fastify/cors'
 import { validatorCompiler } from 'fastify-type-provider-zod'
 import { accountRouter } from './account'
+import { filesRouter } from './files'
 import { healthRouter } from './health'
+import { invitesRouter } from './invites'
+import { linkPageRouter } from './linkPage'
 import { registerRateLimits } from './rateLimits'
 import { requireToken } from './requireToken'
 import { signInRouter } from './signIn'
 import { syncRouter } from './sync'
 import type { Router } from './types'
+import { workspacesRouter } from './workspaces'
 
-const openRouters = [healthRouter, signInRouter]
-const signedInRouters = [syncRouter, accountRouter]
+const openRouters = [healthRouter, signInRouter, linkPageRouter]
+const signedInRouters = [accountRouter, workspacesRouter, invitesRouter, syncRouter, filesRouter]
 
 export const apiRouter: Router = async (server, { backend }) => {
   server.setValidatorCompiler(validatorCompiler)

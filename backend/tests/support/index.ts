@@ -1,3 +1,6 @@
 export * from './client'
+export * from './files'
+export * from './mailServer'
+export * from './serverProcess'
 export * from './storage'
 export * from './testServer'

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { format } from 'node:util'
-import type { Account, SignedIn } from '@deal-workspace/shared'
+import {
+  SYNC_PROTOCOL,
+  type Account,
+  type FeedItem,
+  type Role,
+  type SignedIn,
+} from '@deal-workspace/shared'
 import { buildServer } from '../../src/buildServer'
 import { IN_MEMORY, readConfig } from '../../src/core/config'
 import { caller, succeeded, type Call } from './client'
@@ -11,6 +17,8 @@ export const TEST_PASSWORD = 'correct horse battery'
 export interface TestUser extends Account {
   token: string
   call: Call
+  /** The first page of a workspace's feed. */
+  pull(workspaceId: string): Promise<FeedItem[]>
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
@@ -20,7 +28,10 @@ export function newAddress(name = 'dana'): string {
 }
 
 export function userAt(url: string, { token, account }: SignedIn): TestUser {
-  return { ...account, token, call: caller(url, token) }
+  const call = caller(url, token)
+  const pull = async (id: string) =>
+    (await succeeded(call(`GET /sync/pull?workspaceId=${id}&protocol=${SYNC_PROTOCOL}`))).items
+  return { ...account, token, call, pull }
 }
 
 /** A new account with `TEST_PASSWORD` and an unproven mailbox. */
@@ -28,6 +39,19 @@ export async function signUpAt(url: string, name: string, email = newAddress(nam
   const credentials = { email, password: TEST_PASSWORD }
   await succeeded(caller(url)('POST /auth/signup', { ...credentials, name }))
   return userAt(url, await succeeded(caller(url)('POST /auth/signin', credentials)))
+}
+
+export async function createWorkspace(owner: TestUser, name = 'Lakeside team'): Promise<string> {
+  const values = { name, brokerage: 'Lakeside Realty', region: 'US', timeZone: 'America/Chicago' }
+  return (await succeeded(owner.call('POST /workspaces', values))).id
+}
+
+/** Invites the user, who joins with the code. */
+export async function addMember(owner: TestUser, workspaceId: string, user: TestUser, role: Role) {
+  const invite = { email: user.email, role }
+  const { code } = await succeeded(owner.call(`POST /workspaces/${workspaceId}/invites`, invite))
+  await succeeded(user.call('POST /invites/accept', { code }))
+  return user
 }
 
 /**
