@@ -16,15 +16,20 @@ export async function fill(place: Place, values: Record<string, string>) {
   for (const [name, text] of Object.entries(values)) await field(place, name).fill(text)
 }
 
-/** Opens a fresh install and goes through onboarding. `now` sets the clock, which then runs. */
-export async function startApp(page: Page, { now }: { now?: string } = {}) {
-  if (now) await page.clock.setSystemTime(new Date(now))
+/** Opens the app with its theme set to System. */
+export async function openApp(page: Page, url = '/') {
   await page.addInitScript(() => {
     const state = { theme: 'system' }
     localStorage['device-settings'] ??= JSON.stringify({ state, version: 0 })
   })
   await page.emulateMedia({ colorScheme: 'dark' })
-  await page.goto('/')
+  await page.goto(url)
+}
+
+/** Opens a fresh install and goes through onboarding. `now` sets the clock, which then runs. */
+export async function startApp(page: Page, { now }: { now?: string } = {}) {
+  if (now) await page.clock.setSystemTime(new Date(now))
+  await openApp(page)
   await button(page, 'Use on this device').click()
   await expect(page.getByText('No properties yet')).toBeVisible()
 }

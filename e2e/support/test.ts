@@ -11,11 +11,22 @@ export function watchForFaults(page: Page, baseURL: string) {
   return faults
 }
 
-export const test = base.extend({
+export const test = base.extend<{ newDevice: () => Promise<Page> }>({
   page: async ({ page, baseURL }, provide) => {
     const faults = watchForFaults(page, baseURL!)
     await provide(page)
     expect(faults).toEqual([])
+  },
+  /** Gives a page in a browser profile of its own. */
+  newDevice: async ({ browser, baseURL }, provide) => {
+    const devices: { page: Page; faults: string[] }[] = []
+    await provide(async () => {
+      const page = await (await browser.newContext()).newPage()
+      devices.push({ page, faults: watchForFaults(page, baseURL!) })
+      return page
+    })
+    for (const { page } of devices) await page.context().close()
+    expect(devices.flatMap(({ faults }) => faults)).toEqual([])
   },
 })
 

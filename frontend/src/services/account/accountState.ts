@@ -47,3 +47,8 @@ export function isSameHolder(one: Holder, other: Holder | null): boolean {
 export function ownCopies({ copies, user }: AccountState): WorkspaceCopy[] {
   return copies.filter((copy) => isSameHolder(copy, user) && !copy.fate)
 }
+
+/** The active workspace's key. Null while it is a shared one that waits for a new sign-in. */
+export function usableKey({ activeKey, user }: AccountState): string | null {
+  return activeKey !== LOCAL_WORKSPACE_KEY && user?.isExpired ? null : activeKey
+}

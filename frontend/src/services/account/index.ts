@@ -1,4 +1,5 @@
-export { ownCopies, useAccount, type AccountState } from './accountState'
+export { ownCopies, usableKey, useAccount, type AccountState } from './accountState'
+export { countWorkOnlyHere } from './closeCopy'
 export { apiFor } from './credential'
 export * from './deviceWorkspaces'
 export * from './memberships'

@@ -15,6 +15,12 @@ export async function refreshListing(holder: Holder): Promise<WorkspaceListing> 
   return listing
 }
 
+export async function noteJoined(holder: Holder, workspace: JoinedWorkspace): Promise<void> {
+  const { user, joined } = useAccount.getState()
+  if (isSameHolder(holder, user))
+    await storeAccount({ joined: [...joined.filter(({ id }) => id !== workspace.id), workspace] })
+}
+
 /** Shows a shared workspace, and keeps a copy of it on this device from now on. */
 export async function enterWorkspace(
   { server, userId }: Holder,

@@ -26,18 +26,16 @@ async function endToken(): Promise<void> {
   void api?.signOut().catch(() => undefined)
 }
 
-/** The same user carries on where they were. Anyone else takes the last user's place. */
-export async function completeSignIn(server: string, signedIn: SignedIn): Promise<void> {
+/** True for the same user, who carries on where they were. Anyone else takes their place. */
+export async function completeSignIn(server: string, signedIn: SignedIn): Promise<boolean> {
   const { id: userId, ...account } = signedIn.account
   const user = { server, userId, ...account, isExpired: false }
   await endToken()
   await keepCredential(server, signedIn)
   const state = useAccount.getState()
-  await storeAccount({
-    ...(isSameHolder(user, state.user) ? {} : withoutUser(state)),
-    user,
-    lastServer: server,
-  })
+  const isSameUser = isSameHolder(user, state.user)
+  await storeAccount({ ...(isSameUser ? {} : withoutUser(state)), user, lastServer: server })
+  return isSameUser
 }
 
 export async function updateUser({ id, ...account }: Account): Promise<void> {

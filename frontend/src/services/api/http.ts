@@ -20,7 +20,7 @@ export class ApiError extends Error {
 export const NOT_OUR_SERVER = 'That address did not answer as a Deal Workspace server.'
 
 function apiErrorOf(error: unknown): unknown {
-  if (!isAxiosError<Partial<ErrorAnswer & { isRemoved: boolean }> | null>(error)) return error
+  if (!isAxiosError<Partial<ErrorAnswer> | null>(error)) return error
   if (!error.response)
     return new ApiError('The server could not be reached. Check your connection.', null)
   const { status, data } = error.response

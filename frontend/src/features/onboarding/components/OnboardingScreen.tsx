@@ -1,19 +1,21 @@
 import { createLocalWorkspace, shortDisclaimer } from '@deal-workspace/shared'
-import { getCalendars, getLocales } from 'expo-localization'
+import { router } from 'expo-router'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import FileText from 'lucide-react-native/icons/file-text'
 import House from 'lucide-react-native/icons/house'
 import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
+import { routes } from '@/components/navigation'
 import { Button, IconTile, Row, RowCard, Screen, Stack, Text } from '@/components/ui'
 import { useAction } from '@/features/workspace'
+import { useAccount } from '@/services/account'
+import { devicePlace } from '@/services/devicePlace'
 import { space } from '@/theme'
 
 export function OnboardingScreen(): ReactElement {
   const create = useAction(createLocalWorkspace)
-  const start = (): Promise<unknown> =>
-    create({ region: getLocales()[0].regionCode, timeZone: getCalendars()[0].timeZone ?? 'UTC' })
+  const isSignedIn = useAccount(({ user }) => user !== null)
 
   return (
     <Screen>
@@ -48,10 +50,15 @@ export function OnboardingScreen(): ReactElement {
           />
         </RowCard>
         <Stack gap="sm">
-          <Button label="Use on this device" onPress={start} />
+          <Button label="Use on this device" onPress={() => create(devicePlace())} />
           <Text variant="small" centered>
             No account. Nothing leaves this device.
           </Text>
+          <Button
+            variant="outline"
+            label={isSignedIn ? 'Choose a shared workspace' : 'Sign in'}
+            onPress={() => router.navigate(isSignedIn ? routes.workspaces : routes.signIn)}
+          />
         </Stack>
         <Text variant="small">{shortDisclaimer}</Text>
       </ScrollView>

@@ -1,25 +1,23 @@
 import { Stack } from 'expo-router'
 import { Fragment, useEffect, type ReactElement } from 'react'
 import { useSheets } from '@/components/ui'
+import { useAccountNotices } from '@/features/account'
 import { PhotoRecovery } from '@/features/attachments'
 import { ScanRecovery } from '@/features/scans'
 import { useShownWorkspace } from '@/features/workspace'
-import { useAccount, type AccountState } from '@/services/account'
-import { LOCAL_WORKSPACE_KEY } from '@/services/openWorkspace'
+import { usableKey, useAccount } from '@/services/account'
 import { useCompanion } from '@/stores/companion'
 import { usePalette } from '@/theme'
 import { WorkspaceGate } from './WorkspaceGate'
 
 const routesWithoutWorkspace = ['sign-in', 'switch']
 
-const usableKey = ({ activeKey, user }: AccountState): string | null =>
-  activeKey !== LOCAL_WORKSPACE_KEY && user?.isExpired ? null : activeKey
-
 /** The navigator. It stays mounted from one workspace to the next. */
 export function AppScreens(): ReactElement {
   const { canvas } = usePalette()
   const shownKey = useShownWorkspace()?.open.key
   const { closeAll } = useSheets()
+  useAccountNotices()
 
   // Sheets close in the same render as the change, so none ever sees another workspace.
   useEffect(
