@@ -1,5 +1,6 @@
 import type { ActionContext } from '../actions/types'
-import { fieldChanges } from '../activity/describeChange'
+import { fieldChanges, type FieldChange } from '../activity/describeChange'
+import { assigneeName } from '../deals/assignment'
 import {
   fileKeysOf,
   recordKinds,
@@ -9,11 +10,12 @@ import {
   type RecordKind,
   type RecordOf,
   type RecordType,
+  type Transaction,
   type Wording,
 } from '../records'
 import { haveSameValues } from './conflicts'
-import type { PushedAction, Receipt, RecordItem } from './protocol'
-import type { ServerCopy } from './serverCopy'
+import type { PushedAction, Receipt, RecordItem, Teammate } from './protocol'
+import type { Held } from './serverCopy'
 
 /** One record's two states. Null is a deletion or, for the winner, a record that never got there. */
 export interface Loss extends Pick<RecordItem, 'type' | 'id' | 'transactionId'> {
@@ -23,10 +25,21 @@ export interface Loss extends Pick<RecordItem, 'type' | 'id' | 'transactionId'> 
   lostBy: Pick<Receipt, 'id' | 'actorId' | 'actorName'>
 }
 
-function losingValues({ type, loser, winner }: Loss, wording: Wording): string[] {
+/** Members are not records, so a record's own wording cannot name its assignee. */
+function assignmentChange({ type, loser, winner }: Loss, teammates: Teammate[]): FieldChange[] {
+  if (type !== 'transaction' || !loser || !winner) return []
+  const [from, to] = [winner, loser].map((deal) => (deal as Transaction).assignedUserId)
+  if (from === to) return []
+  const name = (userId: string | null = null): string => assigneeName(userId, teammates)
+  return [{ field: 'assignedUserId', name: 'Assigned to', from: name(from), to: name(to) }]
+}
+
+function losingValues(loss: Loss, wording: Wording, teammates: Teammate[]): string[] {
+  const { type, loser, winner } = loss
   if (!loser) return ['Its deletion was not kept']
-  return fieldChanges(type, winner, loser, wording).map(({ name, from, to }) =>
-    winner ? `${name}: ${to ?? 'blank'} (kept: ${from ?? 'blank'})` : `${name}: ${to}`,
+  return [...fieldChanges(type, winner, loser, wording), ...assignmentChange(loss, teammates)].map(
+    ({ name, from, to }) =>
+      winner ? `${name}: ${to ?? 'blank'} (kept: ${from ?? 'blank'})` : `${name}: ${to}`,
   )
 }
 
@@ -47,7 +60,7 @@ export function overwrittenEntries(
   losses: readonly Loss[],
   reason: string,
   action: PushedAction,
-  copy: ServerCopy,
+  { copy, teammates }: Held,
   context: ActionContext,
 ): ActivityEntry[] {
   const losers = new Map(losses.map((loss) => [loss.id, loss]))
@@ -78,7 +91,7 @@ export function overwrittenEntries(
       targetId: id,
       targetLabel: wording.nameOf(type, id),
       section: typeof section === 'function' ? section((loser ?? winner) as AnyRecord) : section,
-      detail: [...losingValues(loss, wording), reason].join('\n'),
+      detail: [...losingValues(loss, wording, teammates), reason].join('\n'),
       at: context.now,
       importedBy: null,
       fileKey:

@@ -14,18 +14,11 @@ import {
   type Verdict,
 } from './protocol'
 import type { ReadAction } from './readAction'
-import { outsideLinkOf, type ServerCopy } from './serverCopy'
+import { outsideLinkOf, type Held } from './serverCopy'
 
 const TEAMMATE_WON = 'A teammate changed the same record.'
 const FOLLOWED_A_REFUSAL = 'It followed from a change that was not kept.'
 const RECOUNTED = 'Brought into line with a teammate’s change'
-
-/** What the server holds that bears on a push. */
-export interface Held {
-  copy: ServerCopy
-  receipts: Map<string, Receipt>
-  entryIds: Set<string>
-}
 
 /** Judges a push's actions in order, each whole, and collects what the server must store. */
 export class PushJudge {
@@ -116,7 +109,7 @@ export class PushJudge {
     this.addEntries([
       ...action.entries.map((entry) => this.signed(entry)),
       ...recounted,
-      ...overwrittenEntries(losses, TEAMMATE_WON, action, copy, this.context),
+      ...overwrittenEntries(losses, TEAMMATE_WON, action, this.held, this.context),
     ])
   }
 
@@ -156,7 +149,7 @@ export class PushJudge {
       winner: copy.item(row.id)?.record ?? null,
       lostBy,
     }))
-    this.addEntries(overwrittenEntries(losses, reason, action, copy, this.context))
+    this.addEntries(overwrittenEntries(losses, reason, action, this.held, this.context))
   }
 
   /** The name on an entry is the account's, whatever the device called it. */

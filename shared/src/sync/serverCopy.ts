@@ -10,7 +10,7 @@ import {
   type RecordType,
   type Workspace,
 } from '../records'
-import type { RecordItem } from './protocol'
+import type { Receipt, RecordItem, Teammate } from './protocol'
 
 type Placed = Pick<RecordItem, 'type' | 'record'>
 
@@ -133,4 +133,14 @@ export class ServerCopy {
     if (!this.groups.has(groupId)) this.groups.set(groupId, new Map())
     return this.groups.get(groupId)
   }
+}
+
+/** What the server holds that bears on a push. */
+export interface Held {
+  copy: ServerCopy
+  receipts: Map<string, Receipt>
+  /** Those of the pushed entries that are stored already. */
+  entryIds: Set<string>
+  /** The members to whom the pushed deals are or would be assigned. */
+  teammates: Teammate[]
 }

@@ -5,9 +5,11 @@ import {
   Refusal,
   ServerCopy,
   type Held,
+  type MemberItem,
   type PushedRow,
   type ReadAction,
   type RecordItem,
+  type Transaction,
   type Workspace,
 } from '@deal-workspace/shared'
 import { feedKeyOf, type FeedRepository } from '../../repositories/feed'
@@ -57,7 +59,13 @@ export async function loadHeld(feed: FeedRepository, pushed: readonly ReadAction
   ])
   const entryKey = (id: string): string => feedKeyOf({ type: 'activityEntry', id })
   const entryKeys = await feed.heldKeys(entries.map(({ id }) => entryKey(id)))
+  const assigneeKeys = [...rows, ...current].flatMap(({ type, record }) => {
+    const id = type === 'transaction' && (record as Transaction | null)?.assignedUserId
+    return id ? feedKeyOf({ type: 'member', id }) : []
+  })
+  const assignees = await feed.itemsBy<MemberItem>('key', assigneeKeys)
   return {
+    teammates: assignees.map(({ record }) => record),
     copy: new ServerCopy(workspaceId, [...items.values()]),
     receipts: new Map(receipts.map((receipt) => [receipt.id, receipt])),
     entryIds: new Set(entries.map(({ id }) => id).filter((id) => entryKeys.has(entryKey(id)))),

@@ -1,20 +1,12 @@
-import {
-  recordKinds,
-  recordTypes,
-  type Change,
-  type FeedItem,
-  type RecordType,
-} from '@deal-workspace/shared'
+import { recordKinds, recordTypes, type FeedItem, type RecordType } from '@deal-workspace/shared'
 import { sql } from 'kysely'
-import { refreshDealCards } from '../refreshDealCards'
+import { refreshDealCards, type ChangedRecord } from '../refreshDealCards'
 import type { Database } from '../schema'
 import { syncTouch, type Touch } from '../touches'
 import { applyItems } from './applyItems'
 import { forEachStaged } from './incoming'
 import { noteOverwritten, noteRefusedActions } from './lostChanges'
 import { updateSyncState, type SyncState } from './state'
-
-type ChangedRecord = Pick<Change, 'type' | 'id' | 'transactionId'>
 
 /** What a pull changed, told once per deal and type so that a long pull stays small in memory. */
 class Changed {
@@ -91,7 +83,7 @@ export async function settle(
   for (const type of markedTypes)
     await sql`DELETE FROM ${sql.table(type)} WHERE rowid < 0`.execute(trx)
 
-  await refreshDealCards(trx, [...changed.records.values()] as Change[])
+  await refreshDealCards(trx, [...changed.records.values()])
   for (const table of ['queuedAction', 'queuedRecord', 'incomingPage'] as const)
     await trx.deleteFrom(table).execute()
   await updateSyncState(trx, { isSettling: 0, phase: 'following' })
