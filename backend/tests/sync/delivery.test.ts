@@ -76,7 +76,10 @@ test('an app that is too old is told to update, and keeps its queue', async () =
   const { ana, ben, transactionId } = await startTeam(server)
   await setTerms(ben, transactionId, { priceCents: 420_000_00 })
   const push = (request) => ben.transport.push({ ...request, protocol: shared.SYNC_PROTOCOL - 1 })
-  await expect(ben.sync({ push })).rejects.toMatchObject({ status: 426, message: /Update the app/ })
+  await expect(ben.sync({ push })).rejects.toMatchObject({
+    status: 426,
+    message: expect.stringContaining('Update the app'),
+  })
   await converge(ben, ana)
   expect((await ana.deal(transactionId)).terms.priceCents).toBe(420_000_00)
 })
