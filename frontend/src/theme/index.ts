@@ -1,3 +1,4 @@
+export * from './branding'
 export * from './metrics'
 export * from './palettes'
 export * from './ThemeProvider'

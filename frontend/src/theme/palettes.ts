@@ -1,20 +1,24 @@
 /** Colours for text and icons. Each passes WCAG AA on the canvas, on a card and on its own tint. */
-export type Tone =
-  | 'heading'
-  | 'body'
-  | 'secondary'
-  | 'accent'
-  | 'good'
-  | 'warning'
-  | 'bad'
-  | 'violet'
-  | 'orange'
-  | 'pink'
-  | 'teal'
-  | 'lime'
-  | 'indigo'
-  | 'cyan'
+export const tones = [
+  'heading',
+  'body',
+  'secondary',
+  'accent',
+  'highlight',
+  'good',
+  'warning',
+  'bad',
+  'violet',
+  'orange',
+  'pink',
+  'teal',
+  'lime',
+  'indigo',
+  'cyan',
+] as const
+export type Tone = (typeof tones)[number]
 
+/** A brand's primary colour becomes `accent`, and its accent colour `highlight`. */
 export interface Palette extends Record<Tone, string> {
   scheme: 'dark' | 'light'
   canvas: string
@@ -27,6 +31,8 @@ export interface Palette extends Record<Tone, string> {
   glow: string
   /** Behind a page of a document, which is white in either scheme. */
   paper: string
+  /** What a brand lays over the canvas. */
+  backdrop?: { wash: readonly [string, string]; opacity: number }
 }
 
 export const darkPalette: Palette = {
@@ -37,6 +43,7 @@ export const darkPalette: Palette = {
   body: '#CBD5E1',
   secondary: '#94A3B8',
   accent: '#0FA4E9',
+  highlight: '#94A3B8',
   onAccent: '#000000',
   good: '#34D399',
   warning: '#FBBF24',
@@ -64,6 +71,7 @@ export const lightPalette: Palette = {
   body: '#1E293B',
   secondary: '#475569',
   accent: '#0354D1',
+  highlight: '#475569',
   onAccent: '#FFFFFF',
   good: '#166534',
   warning: '#854D0E',
@@ -82,6 +90,8 @@ export const lightPalette: Palette = {
   glow: '0 1px 3px #0F172A14',
   paper: '#FFFFFF',
 }
+
+export const TINT_OPACITY = 0x1a / 0xff
 
 /** A six-digit colour at 10%. */
 export function tint(colour: string): string {

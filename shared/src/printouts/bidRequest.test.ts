@@ -2,16 +2,17 @@ import { describe, expect, it } from 'vitest'
 import { saveTerms } from '../terms'
 import { MemoryWorkspace } from '../testing'
 import { InspectedDeal } from '../testing/inspectedDeal'
-import { bidRequestPrintout, html } from '.'
+import { bidRequestContent, html, layOutPrintout } from '.'
 
 const sender = { name: 'Alex Agent', phone: '512-555-0100', email: 'alex@example.com' }
 
 function printed(house: InspectedDeal) {
   const { deal } = house
-  const printout = bidRequestPrintout(deal, deal.bidRequests[0]!, {
+  const printout = layOutPrintout(deal, bidRequestContent(deal, deal.bidRequests[0]!, sender), {
     sender,
     today: '2025-03-05',
-    photos: new Map(),
+    inks: { primary: 'navy', accent: 'navy' },
+    pictures: new Map(),
   })
   return { ...printout, text: printout.html.replace(/<style>.*<\/style>/s, '') }
 }

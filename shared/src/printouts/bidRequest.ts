@@ -1,24 +1,23 @@
-import { attachmentsOf, isPhoto } from '../attachments'
+import { attachmentsOf } from '../attachments'
 import { findingsAmong } from '../inspection'
-import { severityLabels, type BidRequest, type Deal, type Finding } from '../records'
-import { countOf, formatDate, type DateString } from '../values'
+import type { BidRequest, Deal, Finding } from '../records'
+import { countOf, formatDate } from '../values'
 import { html, type Html } from './html'
-import { layOutPrintout, type Printout } from './layout'
+import type { Pictures, PrintoutContent } from './layout'
+import {
+  aside,
+  dotted,
+  facts,
+  photo,
+  photoKeysIn,
+  section,
+  severityMark,
+  typedNotes,
+} from './parts'
 import type { Sender } from './profile'
 import { withholdPrivate } from './withhold'
 
 const MOST_PHOTOS_PER_FINDING = 4
-
-function photoKeysOf(deal: Deal, findingId: string): string[] {
-  return attachmentsOf(deal, { findingId })
-    .filter(isPhoto)
-    .map(({ fileKey }) => fileKey)
-}
-
-/** The stored photos that a request's printout shows. */
-export function bidRequestPhotoKeys(deal: Deal, request: BidRequest): string[] {
-  return request.findingIds.flatMap((id) => photoKeysOf(deal, id).slice(0, MOST_PHOTOS_PER_FINDING))
-}
 
 /** A document's own title is often a file name with the client's name in it, so it is not printed. */
 function pageReference({ documentId, page }: Finding, reportIds: string[]): string | null {
@@ -27,69 +26,52 @@ function pageReference({ documentId, page }: Finding, reportIds: string[]): stri
   return `Report${which}, page ${page}`
 }
 
-interface BidRequestExtras {
-  sender: Sender
-  today: DateString
-  /** Data URIs, by file key. */
-  photos: ReadonlyMap<string, string>
-}
-
 /** It goes to strangers, so it holds no price, terms, client, other contractor or bid. */
-export function bidRequestPrintout(
+export function bidRequestContent(
   deal: Deal,
   request: BidRequest,
-  { sender, today, photos }: BidRequestExtras,
-): Printout {
+  sender: Sender,
+): PrintoutContent {
   const withhold = withholdPrivate(deal)
   const findings = findingsAmong(deal, request.findingIds)
   const reportIds = [...new Set(findings.flatMap(({ documentId }) => documentId ?? []))]
+  const keysOf = ({ id }: Finding): string[] => photoKeysIn(attachmentsOf(deal, { findingId: id }))
+  const shownKeysOf = (finding: Finding): string[] =>
+    keysOf(finding).slice(0, MOST_PHOTOS_PER_FINDING)
 
-  function item(finding: Finding, position: number): Html {
+  function item(finding: Finding, number: number, pictures: Pictures): Html {
     const { title, severity, location, notes } = finding
-    const keys = photoKeysOf(deal, finding.id)
-    const shown = keys.slice(0, MOST_PHOTOS_PER_FINDING).flatMap((key) => photos.get(key) ?? [])
-    const unshown = keys.length - shown.length
-    const place = [location && withhold(location), pageReference(finding, reportIds)]
-    return html`<section class="item">
-      <h3>${position + 1}. ${withhold(title)}</h3>
-      <p class="quiet">
-        <b class="${severity === 'safety' && 'alert'}">${severityLabels[severity]}</b>
-        ${place.map((part) => part && ` · ${part}`)}
-      </p>
-      ${notes && html`<p class="typed">${withhold(notes)}</p>`}
+    const shown = shownKeysOf(finding)
+    const unshown = keysOf(finding).length - shown.length
+    const page = pageReference(finding, reportIds)
+    return html`<article>
+      <h3>${number}. ${withhold(title)}</h3>
+      ${aside(dotted(severityMark(severity), location && withhold(location), page))}
+      ${typedNotes(notes && withhold(notes))}
       <div class="photos">
-        ${shown.map((uri) => html`<img src="${uri}" alt="Photo of item ${position + 1}" />`)}
+        ${shown.map((key) => photo(pictures.get(key), `Photo of item ${number}`))}
       </div>
-      ${unshown > 0 && html`<p class="quiet">${countOf(unshown, 'more photo')} on request.</p>`}
-    </section>`
+      ${aside(unshown > 0 && `${countOf(unshown, 'more photo')} on request.`)}
+    </article>`
   }
 
-  const contact = [sender.name, sender.phone, sender.email].filter(Boolean)
-  const body = html`<dl class="facts">
-      <div>
-        <dt>Work</dt>
-        <dd>${withhold(request.title)}</dd>
-      </div>
-      ${
-        request.replyBy &&
-        html`<div>
-          <dt>Reply by</dt>
-          <dd><b>${formatDate(request.replyBy, 'full')}</b></dd>
-        </div>`
-      }
-      ${
-        contact.length > 0 &&
-        html`<div>
-          <dt>Reply to</dt>
-          ${contact.map((line) => html`<dd>${line}</dd>`)}
-        </div>`
-      }
-    </dl>
-    <p>
-      Please send your price and how many days the work would take. If you leave out an item, give
-      its number.
-    </p>
-    <h2>${countOf(findings.length, 'item')}</h2>
-    ${findings.map(item)}`
-  return layOutPrintout(deal, { kind: 'Bid request', today, body })
+  const brief = facts({
+    Work: withhold(request.title),
+    'Reply by': request.replyBy && html`<b>${formatDate(request.replyBy, 'full')}</b>`,
+    'Reply to': typedNotes([sender.name, sender.phone, sender.email].filter(Boolean).join('\n')),
+  })
+  return {
+    kind: 'Bid request',
+    photoKeys: findings.flatMap(shownKeysOf),
+    body: (pictures) =>
+      html`${brief}
+        <p>
+          Please send your price and how many days the work would take. If you leave out an item,
+          give its number.
+        </p>
+        ${section(
+          countOf(findings.length, 'item'),
+          findings.map((finding, position) => item(finding, position + 1, pictures)),
+        )}`,
+  }
 }

@@ -4,7 +4,7 @@ class Markup {
 }
 export type Html = Markup
 
-type Part = Html | string | number | null | undefined | false | readonly Part[]
+export type Part = Html | string | number | null | undefined | false | readonly Part[]
 
 function render(part: Part): string {
   if (part instanceof Markup) return part.source

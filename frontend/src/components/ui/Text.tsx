@@ -12,7 +12,7 @@ const defaultTones: Record<TextVariant, Tone> = {
   body: 'body',
   small: 'secondary',
   chip: 'secondary',
-  label: 'secondary',
+  label: 'highlight',
 }
 
 export interface TextProps extends NativeTextProps {

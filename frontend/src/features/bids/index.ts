@@ -1,2 +1,3 @@
 export * from './components/BidsSection'
 export * from './components/NewBidRequestSheet'
+export * from './hooks/useSendRequest'

@@ -1,2 +1,2 @@
-export * from './components/PrintoutSheet'
-export * from './printablePhotos'
+export { closingPackageFile } from './composePrintout'
+export * from './hooks/usePrintout'

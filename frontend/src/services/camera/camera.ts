@@ -6,19 +6,19 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker'
-import { uprightJpeg } from './jpeg'
-import { CameraDenied, type Photo, type PhotoErrand } from './types'
+import { uprightPicture } from './scaling'
+import { CameraDenied, type Photo, type PhotoErrand, type PictureShape } from './types'
 
 const ERRAND_KEY = 'photo-errand'
-const LONGEST_SIDE = 2400
+const PHOTO: PictureShape = { longestSide: 2400, format: 'jpeg' }
 const MOST_PHOTOS_AT_ONCE = 20
 
 /** One at a time: each holds a full-size bitmap while it is converted. */
-async function photosOf({ assets }: ImagePickerResult): Promise<Photo[]> {
+async function photosOf({ assets }: ImagePickerResult, shape = PHOTO): Promise<Photo[]> {
   const photos: Photo[] = []
   for (const { uri, fileName } of assets ?? []) {
     try {
-      photos.push(await uprightJpeg(uri, LONGEST_SIDE))
+      photos.push(await uprightPicture(uri, shape))
     } catch (cause) {
       const name = fileName ? `"${fileName}"` : 'The photo'
       throw new Error(`${name} could not be read as a picture. Try a JPEG or PNG.`, { cause })
@@ -57,6 +57,12 @@ export function pickPhotos(errand: PhotoErrand): Promise<Photo[]> {
       selectionLimit: MOST_PHOTOS_AT_ONCE,
     }),
   )
+}
+
+/** One picture from the system's picker. Null where the user backed out. */
+export async function pickPicture(shape: PictureShape): Promise<Photo | null> {
+  const [picture] = await photosOf(await launchImageLibraryAsync({ mediaTypes: ['images'] }), shape)
+  return picture ?? null
 }
 
 /** At launch: the photos for `purpose` that were taken while Android had killed the app. */

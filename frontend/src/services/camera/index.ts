@@ -1,3 +1,3 @@
 export * from './camera'
-export { photoDataUri } from './jpeg'
+export { pictureDataUri, PICTURES_AT_ONCE } from './scaling'
 export * from './types'

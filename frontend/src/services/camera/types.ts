@@ -1,6 +1,6 @@
 import type { Bytes } from '../files'
 
-/** An upright JPEG, without the original's location or other metadata. */
+/** An upright picture, without the original's location or other metadata. */
 export interface Photo {
   bytes: Bytes
   width: number
@@ -17,6 +17,12 @@ export class CameraDenied extends Error {
   constructor() {
     super('The camera is turned off for this app.')
   }
+}
+
+/** PNG keeps a logo's transparency. */
+export interface PictureShape {
+  longestSide: number
+  format: 'jpeg' | 'png'
 }
 
 export const JPEG_QUALITY = 0.8

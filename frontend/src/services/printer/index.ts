@@ -1,2 +1,2 @@
 export * from './htmlToPdf'
-export * from './sharePrintout'
+export * from './printoutFile'

@@ -1,48 +1,36 @@
 import {
-  bidRequestPhotoKeys,
-  bidRequestPrintout,
-  dealFrom,
+  bidRequestContent,
   isReachable,
   markRequestSent,
-  wallClockAt,
-  type Printout,
+  type Deal,
+  type PrintoutContent,
 } from '@deal-workspace/shared'
 import { use } from 'react'
 import { ReadOnly, useSheets } from '@/components/ui'
-import { useDealAction, useDealPlace } from '@/features/current-deal'
-import { printablePhotos, PrintoutSheet } from '@/features/printing'
+import { useDealAction } from '@/features/current-deal'
+import { usePrintout } from '@/features/printing'
 import { ProfileSheet } from '@/features/profile'
-import { useOpenWorkspace } from '@/features/workspace'
 import { useDeviceSettings } from '@/stores/deviceSettings'
+
+function contentOf(deal: Deal, bidRequestId: string): PrintoutContent {
+  const request = deal.bidRequests.find(({ id }) => id === bidRequestId)
+  if (!request) throw new Error('That bid request no longer exists.')
+  return bidRequestContent(deal, request, useDeviceSettings.getState().profile)
+}
 
 /** Shares a request's PDF and records when. It first asks for a contact where the user has given none. */
 export function useSendRequest(): (bidRequestId: string) => void {
-  const { transactionId } = useDealPlace()
-  const { store, files } = useOpenWorkspace()
   const sheets = useSheets()
+  const print = usePrintout()
   const isReadOnly = use(ReadOnly)
   const markSent = useDealAction(markRequestSent)
 
-  async function compose(bidRequestId: string): Promise<Printout> {
-    // Read afresh: a request that was made a moment ago is not yet in the deal on screen.
-    const deal = dealFrom(await store.read({ transactionIds: [transactionId] }))
-    const request = deal?.bidRequests.find(({ id }) => id === bidRequestId)
-    if (!deal || !request) throw new Error('That bid request no longer exists.')
-    return bidRequestPrintout(deal, request, {
-      sender: useDeviceSettings.getState().profile,
-      today: wallClockAt(new Date().toISOString(), deal.workspace.timeZone).date,
-      photos: await printablePhotos(files, bidRequestPhotoKeys(deal, request)),
-    })
-  }
-
   return (bidRequestId) => {
     const send = (): void =>
-      sheets.open(
-        <PrintoutSheet
-          title="Send bid request"
-          compose={() => compose(bidRequestId)}
-          onHandedOver={() => isReadOnly || markSent({ bidRequestId, isSent: true })}
-        />,
+      print(
+        'Send bid request',
+        (deal) => contentOf(deal, bidRequestId),
+        () => isReadOnly || markSent({ bidRequestId, isSent: true }),
       )
     if (isReachable(useDeviceSettings.getState().profile)) send()
     else sheets.open(<ProfileSheet saveLabel="Continue" onSaved={send} />)

@@ -1,10 +1,11 @@
-import { portableFileName, type Printout } from '@deal-workspace/shared'
+import { browserPage, portableFileName, type Printout } from '@deal-workspace/shared'
 import { useQuery } from '@tanstack/react-query'
 import Printer from 'lucide-react-native/icons/printer'
 import { useId, useRef, useState, type ReactElement } from 'react'
 import { Button, Loaded, Sheet, useThisSheet } from '@/components/ui'
 import { radius, usePalette } from '@/theme'
 import type { PrintoutSheetProps } from '../types'
+import { LacksNotice } from './LacksNotice'
 
 /** A browser names the saved PDF after the outer page, not the frame. */
 function printFrame(frame: HTMLIFrameElement | null, { title }: Printout): void {
@@ -36,15 +37,18 @@ export function PrintoutSheet({ title, compose, onHandedOver }: PrintoutSheetPro
       }
     >
       <Loaded query={query}>
-        {({ html }) => (
-          <iframe
-            ref={frame}
-            title="Preview"
-            sandbox="allow-same-origin allow-modals"
-            srcDoc={html}
-            onLoad={() => setDrawn(true)}
-            style={{ height: '68vh', border: 0, borderRadius: radius.input, background: paper }}
-          />
+        {(printout) => (
+          <>
+            <LacksNotice printout={printout} onRetry={() => query.refetch()} />{' '}
+            <iframe
+              ref={frame}
+              title="Preview"
+              sandbox="allow-same-origin allow-modals"
+              srcDoc={browserPage(printout)}
+              onLoad={() => setDrawn(true)}
+              style={{ height: '68vh', border: 0, borderRadius: radius.input, background: paper }}
+            />
+          </>
         )}
       </Loaded>
     </Sheet>

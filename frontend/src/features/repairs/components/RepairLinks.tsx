@@ -3,13 +3,13 @@ import {
   checklistStateLabels,
   countOf,
   findingsAmong,
+  whoRepairs,
   type Repair,
 } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { Group, Row, RowCard } from '@/components/ui'
 import { sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
 import { FindingRows } from '@/features/findings'
-import { whoRepairs } from '../describeRepair'
 
 /** The repair's neighbours in the chain from finding to walkthrough. */
 export function RepairLinks({ repair }: { repair: Repair }): ReactElement {

@@ -7,6 +7,8 @@ import {
   repairWarning,
   setRepairStatus,
   sideLabels,
+  whoRepairs,
+  workDays,
   type Repair,
   type RepairStatus,
 } from '@deal-workspace/shared'
@@ -27,7 +29,6 @@ import {
 import { Attachments } from '@/features/attachments'
 import { useDeal } from '@/features/current-deal'
 import { useNow, useWrite } from '@/features/workspace'
-import { whoRepairs, workDays } from '../describeRepair'
 import { EditRepairSheet } from './EditRepairSheet'
 import { RepairLinks } from './RepairLinks'
 import { DeleteRepairSheet, ReopenRepairSheet } from './RepairQuestions'
