@@ -13,6 +13,7 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui'
+import { AccountSettings } from '@/features/account'
 import { sectionLooks } from '@/features/current-deal'
 import { ProfileSettings } from '@/features/profile'
 import { RegionSettings } from '@/features/region'
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
     <Screen inTabs>
       <ScreenHeader title="Settings" />
       <Page>
+        <AccountSettings />
         <ProfileSettings />
         <RegionSettings />
         <Group title="Moving between sections">
