@@ -1,26 +1,36 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
 import { unusedFileKeys, type Database } from '@/database'
-import type { Bytes, FileFolder } from './types'
+import { fileKeyOf } from './fileKey'
+import { Transfers } from './transfers'
+import type { Bytes, FileFolder, FileServer } from './types'
 
-export async function fileKeyOf(bytes: Bytes, extension: string): Promise<string> {
-  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))
-  return `${Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')}.${extension}`
-}
-
-/** A workspace's files, kept byte for byte under their SHA-256. */
+/**
+ * A workspace's files, kept byte for byte under their SHA-256. In a shared workspace, a file that
+ * is not here yet is downloaded when it is first wanted.
+ */
 export class FileStore {
   private queue: Promise<unknown> = Promise.resolve()
+  readonly transfers: Transfers | null
 
   constructor(
     private readonly folder: FileFolder,
     private readonly db: Database,
-  ) {}
+    server: FileServer | null = null,
+  ) {
+    this.transfers = server && new Transfers(folder, server)
+  }
 
-  read(key: string): Promise<Bytes> {
+  /** Whether the file is on this device. */
+  holds(key: string): Promise<boolean> {
+    return this.folder.has(key)
+  }
+
+  async read(key: string): Promise<Bytes> {
+    await this.obtain(key)
     return this.folder.read(key)
   }
 
-  uri(key: string): Promise<string> {
+  async uri(key: string): Promise<string> {
+    await this.obtain(key)
     return this.folder.uri(key)
   }
 
@@ -47,6 +57,10 @@ export class FileStore {
   /** Removes every file that nothing refers to. */
   sweep(): Promise<void> {
     return this.inTurn(async () => this.removeUnused(await this.folder.keys()))
+  }
+
+  private async obtain(key: string): Promise<void> {
+    if (this.transfers && !(await this.holds(key))) await this.transfers.download(key)
   }
 
   private async removeUnused(keys: string[]): Promise<void> {

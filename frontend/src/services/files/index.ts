@@ -1,3 +1,5 @@
 export * from './fileFolder'
+export * from './fileKey'
 export * from './fileStore'
+export { FileUnavailable } from './transfers'
 export * from './types'
