@@ -5,6 +5,7 @@ import { FormSheet, FormText } from '@/components/form'
 import { routes } from '@/components/navigation'
 import { Loaded, Notice, showDone, useThisSheet } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
+import { PropertyExports } from '@/features/export'
 import { useActionForm, useRead } from '@/features/workspace'
 
 export function DeletePropertySheet(): ReactElement {
@@ -32,6 +33,7 @@ export function DeletePropertySheet(): ReactElement {
           />
         )}
       </Loaded>
+      <PropertyExports propertyId={propertyId} />
       <FormText
         control={form.control}
         name="typedAddress"

@@ -1,0 +1,2 @@
+export * from './JobProgress'
+export * from './useJob'

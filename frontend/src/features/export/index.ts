@@ -1,0 +1,2 @@
+export * from './components/ExportDealButton'
+export * from './components/PropertyExports'

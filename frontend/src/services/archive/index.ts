@@ -1,0 +1,3 @@
+export * from './progress'
+export * from './writeDealFile'
+export * from './zip'
