@@ -70,7 +70,7 @@ export default defineConfig(
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['playwright.config.ts'],
+    ignores: ['playwright*.config.ts'],
     extends: [typescript.configs.recommended],
     languageOptions: {
       parserOptions: { project: './tsconfig.lint.json', tsconfigRootDir: import.meta.dirname },
