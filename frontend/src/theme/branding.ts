@@ -1,5 +1,5 @@
 import { getContrast, parseToRgba, rgba, toHex } from 'color2k'
-import { lightPalette, TINT_OPACITY, tones, type Palette } from './palettes'
+import { darkPalette, lightPalette, TINT_OPACITY, tones, type Palette } from './palettes'
 
 export interface BrandColors {
   primaryColor: string | null
@@ -36,12 +36,13 @@ function readable(color: string, extreme: string, groundsFor: (ink: string) => s
 
 /** The palette in a brand's colours. Any text colour that would fall below WCAG AA is shifted until it passes. */
 export function brandPalette(
-  base: Palette,
+  scheme: Palette['scheme'],
   { primaryColor, accentColor }: BrandColors,
   hasPicture: boolean,
 ): Palette {
+  const isDark = scheme === 'dark'
+  const base = isDark ? darkPalette : lightPalette
   if (!primaryColor && !accentColor && !hasPicture) return base
-  const isDark = base.scheme === 'dark'
   const extreme = isDark ? WHITE : BLACK
   const primary = primaryColor ?? base.accent
   const wash = [primary, accentColor ?? primary] as const
@@ -76,13 +77,10 @@ export function paperInks({ primaryColor, accentColor }: BrandColors): {
 /** Colours to choose from, by name. Any other can be typed. */
 export const brandSwatches = {
   Navy: '#1E3A8A',
-  Blue: '#2563EB',
   Teal: '#0F766E',
   Green: '#15803D',
   Gold: '#C99700',
-  Orange: '#EA580C',
   Red: '#C8102E',
-  Burgundy: '#7A1F3D',
   Purple: '#6D28D9',
   Charcoal: '#334155',
 }

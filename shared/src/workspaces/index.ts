@@ -1,4 +1,5 @@
 export * from './actions'
+export * from './branding'
 export * from './disclaimer'
 export * from './regionActions'
 export * from './timeZones'

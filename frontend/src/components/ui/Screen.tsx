@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space } from '@/theme'
+import { Backdrop, BrandLogo } from './Brand'
 import { IconButton } from './Button'
 import { Inline, Stack } from './Layout'
 import { Text } from './Text'
@@ -21,6 +22,7 @@ export function Screen({ inTabs, wide, children }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets()
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+<Backdrop />
       <View
         style={[
           styles.fill,
@@ -66,6 +68,7 @@ export function ScreenHeader({
         ) : null}
       </Stack>
       {children}
+{!onBack && <BrandLogo />}
     </Inline>
   )
 }

@@ -3,7 +3,7 @@ import { pictureDataUri, PICTURES_AT_ONCE, type PictureShape } from '@/services/
 import type { FileStore } from '@/services/files'
 
 const LOGO: PictureShape = { longestSide: 800, format: 'png' }
-const GRID_PHOTO: PictureShape = { longestSide: 600, format: 'jpeg' }
+const GRID_PHOTO: PictureShape = { longestSide: 720, format: 'jpeg' }
 
 /** It leaves out a picture that is not on this device or cannot be read. The printout says so. */
 export async function loadPictures(

@@ -1,11 +1,13 @@
 import { localityOf, sections } from '@deal-workspace/shared'
 import { useLocalSearchParams } from 'expo-router'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import FileOutput from 'lucide-react-native/icons/file-output'
 import type { ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { goBack } from '@/components/navigation'
 import { IconButton, Screen, ScreenHeader, Stack, useSheets } from '@/components/ui'
 import { DealProvider, useDeal } from '@/features/current-deal'
+import { GenerateSheet } from '@/features/generate'
 import { StageStepper } from '@/features/stages'
 import { makeStyles, size, space } from '@/theme'
 import { CompanionPanel } from './CompanionPanel'
@@ -17,6 +19,7 @@ function AddressHeader(): ReactElement {
   const sheets = useSheets()
   return (
     <ScreenHeader title={property.address} subtitle={localityOf(property)} onBack={() => goBack()}>
+<IconButton label="Generate" icon={FileOutput} onPress={() => sheets.open(<GenerateSheet />)} />
       <IconButton
         label="Deal menu"
         icon={EllipsisVertical}

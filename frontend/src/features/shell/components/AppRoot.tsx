@@ -6,6 +6,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useColorScheme, View } from 'react-native'
 import { SheetHost, Toasts } from '@/components/ui'
+import { BrandTheme } from '@/features/branding'
 import { RemindersProvider } from '@/features/reminders'
 import { WorkspaceProvider } from '@/features/workspace'
 import { loadAccount } from '@/services/account'
@@ -57,9 +58,9 @@ export function AppRoot(): ReactElement {
           {isReady && (
             <WorkspaceProvider>
               <RemindersProvider>
-                <SheetHost>
+                <BrandTheme><SheetHost>
                   <AppScreens />
-                </SheetHost>
+                </SheetHost></BrandTheme>
               </RemindersProvider>
             </WorkspaceProvider>
           )}

@@ -1,0 +1,2 @@
+export * from './components/BrandingSettings'
+export * from './components/BrandTheme'
