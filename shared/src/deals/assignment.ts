@@ -1,6 +1,7 @@
 import { dealAction, type DealAction } from '../actions/dealAction'
 import { refuse } from '../actions/refusal'
-import { mayEdit } from '../roles'
+import type { Transaction } from '../records'
+import { mayEdit, type Actor } from '../roles'
 import type { Teammate } from '../sync'
 
 export function mayHoldDeals(teammate: Teammate): boolean {
@@ -12,6 +13,17 @@ export function assigneeName(userId: string | null, teammates: readonly Teammate
   const teammate = teammates.find(({ id }) => id === userId)
   if (!teammate) return 'Former member'
   return teammate.status === 'active' ? teammate.name : `${teammate.name} (removed)`
+}
+
+/** For an actor who may not edit the deal. */
+export function whyReadOnly(
+  actor: Actor,
+  { assignedUserId }: Transaction,
+  teammates: readonly Teammate[],
+): string {
+  if (!mayEdit(actor)) return 'Read-only: you are a viewer'
+  const holder = assignedUserId ? assigneeName(assignedUserId, teammates) : 'nobody'
+  return `Read-only: assigned to ${holder}`
 }
 
 interface Assignment {

@@ -7,6 +7,7 @@ export interface DueDeadline extends Pick<
   'id' | 'transactionId' | 'title' | 'dueDate' | 'cutoffTime'
 > {
   address: string
+  assignedUserId: string | null
 }
 
 /**
@@ -16,9 +17,9 @@ export interface DueDeadline extends Pick<
  */
 export async function listDueDeadlines(db: Database, limit: number): Promise<DueDeadline[]> {
   const { rows } = await sql<DueDeadline>`
-    SELECT deadline.id, deadline.transactionId, title, dueDate, cutoffTime, address
+    SELECT deadline.id, deadline.transactionId, title, dueDate, cutoffTime, address, assignedUserId
     FROM (
-      SELECT transactionId, address, nextDueDate FROM dealCard
+      SELECT transactionId, address, assignedUserId, nextDueDate FROM dealCard
       WHERE urgency < '1' ORDER BY urgency LIMIT ${limit}
     ) AS card
     CROSS JOIN deadline INDEXED BY deadline_transactionId USING (transactionId)

@@ -4,6 +4,7 @@ import type { Database } from '../schema'
 export interface ScheduledRepair extends Pick<Repair, 'id' | 'transactionId' | 'title' | 'status'> {
   scheduledDate: DateString
   address: string
+  assignedUserId: string | null
 }
 
 const MOST_LISTED = 500
@@ -14,7 +15,8 @@ export function listScheduledRepairs(db: Database): Promise<ScheduledRepair[]> {
     .selectFrom('repair')
     .innerJoin('dealCard', 'dealCard.transactionId', 'repair.transactionId')
     .innerJoin('terms', 'terms.transactionId', 'repair.transactionId')
-    .select(['repair.id', 'repair.transactionId', 'title', 'status', 'scheduledDate', 'address'])
+    .select(['repair.id', 'repair.transactionId', 'title', 'status', 'scheduledDate'])
+    .select(['address', 'assignedUserId'])
     .where('status', 'in', ['scheduled', 'in_progress'])
     .where('scheduledDate', 'is not', null)
     .where('stage', '!=', 'cancelled')

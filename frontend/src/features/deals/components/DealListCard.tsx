@@ -7,23 +7,27 @@ import {
   type WallClock,
 } from '@deal-workspace/shared'
 import { router } from 'expo-router'
+import UserCheck from 'lucide-react-native/icons/user-check'
 import { memo, type ReactElement } from 'react'
 import { routes } from '@/components/navigation'
 import { DueChip } from '@/components/DueChip'
-import { Card, Inline, Stack, Text } from '@/components/ui'
+import { Card, Icon, Inline, Stack, Text } from '@/components/ui'
 import { StageChip } from '@/features/stages'
-import { makeStyles, space } from '@/theme'
+import { makeStyles, size, space } from '@/theme'
 
 interface DealListCardProps {
   card: DealCard
   now: WallClock
   country: Country
+  /** Null in the local workspace. */
+  assignee: string | null
 }
 
 export const DealListCard = memo(function DealListCard({
   card,
   now,
   country,
+  assignee,
 }: DealListCardProps): ReactElement {
   const styles = useStyles()
   const client = card.clientName
@@ -40,6 +44,14 @@ export const DealListCard = memo(function DealListCard({
       <Stack gap="none">
         <Text variant="heading">{card.address}</Text>
         <Text variant="small">{[card.locality, client].filter(Boolean).join(' · ')}</Text>
+        {assignee && (
+          <Inline gap="xs">
+            <Icon shape={UserCheck} size={size.smallIcon} />
+            <Text variant="small" style={{ flexShrink: 1 }}>
+              {assignee}
+            </Text>
+          </Inline>
+        )}
       </Stack>
       {card.nextDueDate && (
         <Inline wrap spread style={styles.next}>

@@ -1,10 +1,19 @@
-import { dealCardSources, keysOf, stageLabels, type Stage } from '@deal-workspace/shared'
+import {
+  assigneeName,
+  dealCardSources,
+  keysOf,
+  mayEdit,
+  stageLabels,
+  type Stage,
+} from '@deal-workspace/shared'
+import type { UseQueryResult } from '@tanstack/react-query'
 import Plus from 'lucide-react-native/icons/plus'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
 import { FilterBar } from '@/components/FilterBar'
 import {
   Button,
+  Checkbox,
   EmptyState,
   Fab,
   ListPage,
@@ -14,6 +23,8 @@ import {
   useSheets,
 } from '@/components/ui'
 import { countDealsByStage, listDealCards, type DealFilter } from '@/database'
+import { SwitchWorkspaceButton } from '@/features/account'
+import { EditsNeed } from '@/features/permissions'
 import { NewPropertySheet } from '@/features/properties'
 import { useGrowingList, useNow, useRead, useWorkspace } from '@/features/workspace'
 import { DealListCard } from './DealListCard'
@@ -21,9 +32,18 @@ import { NoDealsYet } from './NoDealsYet'
 
 const everything: DealFilter = { search: '', stage: null }
 
-function DealList({ counts }: { counts: Partial<Record<Stage, number>> }): ReactElement {
+function useStageCounts(assignedUserId?: string): UseQueryResult<Partial<Record<Stage, number>>> {
+  return useRead(
+    { key: ['dealCounts', assignedUserId], reads: ['transaction'], keepsPrevious: true },
+    ({ db }) => countDealsByStage(db, assignedUserId),
+  )
+}
+
+function DealList(): ReactElement {
   const [filter, setFilter] = useState(everything)
-  const { country } = useWorkspace().workspace
+  const { workspace, actor, teammates } = useWorkspace()
+  const isShared = workspace.kind === 'shared'
+  const { data: counts = {} } = useStageCounts(filter.assignedUserId)
   const now = useNow()
   const sheets = useSheets()
   const { query, showMore } = useGrowingList(
@@ -44,19 +64,41 @@ function DealList({ counts }: { counts: Partial<Record<Stage, number>> }): React
         choices={stageChoices}
         value={filter.stage}
         onChange={(stage) => setFilter({ ...filter, stage })}
-      />
+      >
+        {isShared && (
+          <Checkbox
+            showsLabel
+            label="Mine"
+            checked={filter.assignedUserId !== undefined}
+            onChange={(isMine) =>
+              setFilter({ ...filter, assignedUserId: isMine ? actor.id : undefined })
+            }
+          />
+        )}
+      </FilterBar>
       <Loaded query={query}>
         {(cards) => (
           <ListPage
             data={cards}
             keyExtractor={(card) => card.transactionId}
-            renderItem={({ item }) => <DealListCard card={item} now={now} country={country} />}
+            renderItem={({ item }) => (
+              <DealListCard
+                card={item}
+                now={now}
+                country={workspace.country}
+                assignee={isShared ? assigneeName(item.assignedUserId, teammates) : null}
+              />
+            )}
             onEndReached={showMore}
             ListEmptyComponent={
               <EmptyState
                 icon={SearchX}
                 title="No deals match"
-                text="Try another address, person or stage."
+                text={
+                  filter.assignedUserId
+                    ? 'Only the deals that are assigned to you are shown.'
+                    : 'Try another address, person or stage.'
+                }
               >
                 <Button
                   variant="outline"
@@ -79,17 +121,21 @@ function DealList({ counts }: { counts: Partial<Record<Stage, number>> }): React
 }
 
 export function DealsScreen(): ReactElement {
-  const counts = useRead({ key: ['dealCounts'], reads: ['transaction'] }, ({ db }) =>
-    countDealsByStage(db),
-  )
+  const { workspace } = useWorkspace()
+  const counts = useStageCounts()
   return (
     <Screen inTabs>
-      <ScreenHeader title="Deals" />
-      <Loaded query={counts}>
-        {(byStage) =>
-          Object.keys(byStage).length === 0 ? <NoDealsYet /> : <DealList counts={byStage} />
-        }
-      </Loaded>
+      <ScreenHeader
+        title="Deals"
+        subtitle={workspace.kind === 'shared' ? workspace.name : undefined}
+      >
+        <SwitchWorkspaceButton />
+      </ScreenHeader>
+      <EditsNeed rule={mayEdit}>
+        <Loaded query={counts}>
+          {(byStage) => (Object.keys(byStage).length === 0 ? <NoDealsYet /> : <DealList />)}
+        </Loaded>
+      </EditsNeed>
     </Screen>
   )
 }

@@ -3,6 +3,7 @@ import {
   dueSpanOf,
   formatDate,
   keysOf,
+  mayEditDeal,
   type DueSpan,
   type WallClock,
 } from '@deal-workspace/shared'
@@ -10,8 +11,17 @@ import { router } from 'expo-router'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactElement } from 'react'
 import { routes } from '@/components/navigation'
-import { Button, EmptyState, ListPage, Loaded, Screen, ScreenHeader, Text } from '@/components/ui'
-import { useNow } from '@/features/workspace'
+import {
+  Button,
+  EmptyState,
+  ListPage,
+  Loaded,
+  ReadOnly,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui'
+import { useActor, useNow } from '@/features/workspace'
 import { space } from '@/theme'
 import { useDueItems, type DueItem } from '../hooks/useDueItems'
 import { DueSoonRow } from './DueSoonRow'
@@ -51,6 +61,7 @@ function NothingDue(): ReactElement {
 
 export function DueSoonScreen(): ReactElement {
   const now = useNow()
+  const actor = useActor()
   const { query, showMore, setDone } = useDueItems()
   return (
     <Screen inTabs>
@@ -65,7 +76,9 @@ export function DueSoonScreen(): ReactElement {
               typeof line === 'string' ? (
                 <SpanHeading span={line} isFirst={index === 0} />
               ) : (
-                <DueSoonRow item={line} now={now} onTick={(isDone) => setDone(line, isDone)} />
+                <ReadOnly value={!mayEditDeal(actor, line)}>
+                  <DueSoonRow item={line} now={now} onTick={(isDone) => setDone(line, isDone)} />
+                </ReadOnly>
               )
             }
             onEndReached={showMore}

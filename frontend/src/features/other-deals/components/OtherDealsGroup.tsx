@@ -1,30 +1,25 @@
-import { dealCardSources, formatMoney, sideLabels } from '@deal-workspace/shared'
+import { formatMoney, sideLabels } from '@deal-workspace/shared'
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { routes } from '@/components/navigation'
 import { Button, Group, Row, RowCard, Text, useSheets } from '@/components/ui'
-import { listPropertyDeals } from '@/database/queries/propertyDeals'
-import { useDeal } from '@/features/current-deal'
+import { useDeal, useMayEditProperty, usePropertyDeals } from '@/features/current-deal'
 import { StageChip } from '@/features/stages'
-import { useRead } from '@/features/workspace'
 import { AnotherDealSheet } from './AnotherDealSheet'
 
 export function OtherDealsGroup(): ReactElement {
-  const { property, transaction, workspace } = useDeal()
+  const { transaction, workspace } = useDeal()
   const sheets = useSheets()
-  const { data: cards } = useRead(
-    { key: ['propertyDeals', property.id], reads: dealCardSources },
-    ({ db }) => listPropertyDeals(db, property.id),
-  )
-  const others = cards?.filter(({ transactionId }) => transactionId !== transaction.id) ?? []
+  const mayAdd = useMayEditProperty()
+  const others = usePropertyDeals().filter(({ transactionId }) => transactionId !== transaction.id)
 
   return (
     <Group
       title="Other deals here"
       aside={
         <Button
-          edits
+          disabled={!mayAdd}
           compact
           variant="text"
           icon={Plus}

@@ -1,6 +1,7 @@
 import { needsAttention } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { Group, Notice, Page } from '@/components/ui'
+import { AssigneeRow } from '@/features/assignment'
 import { ConcernRows, useDeal } from '@/features/current-deal'
 import { NextDeadlines } from '@/features/deadlines'
 import { OtherDealsGroup } from '@/features/other-deals'
@@ -24,6 +25,7 @@ export function OverviewSection(): ReactElement {
       )}
       <NextDeadlines limit={3} />
       <RepairTotals />
+      <AssigneeRow />
       <ParticipantsGroup />
       <OtherDealsGroup />
     </Page>

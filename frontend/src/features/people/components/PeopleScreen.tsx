@@ -1,4 +1,4 @@
-import { personRoleLabels, type Person, type PersonRole } from '@deal-workspace/shared'
+import { mayEdit, personRoleLabels, type Person, type PersonRole } from '@deal-workspace/shared'
 import { router } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
 import UserPlus from 'lucide-react-native/icons/user-plus'
@@ -20,6 +20,7 @@ import {
   useSheets,
 } from '@/components/ui'
 import { listPeople, listRolesInUse, type PeopleFilter } from '@/database'
+import { EditsNeed } from '@/features/permissions'
 import { useGrowingList, useRead } from '@/features/workspace'
 import { CallButton, PersonRow } from './PersonRow'
 import { NewPersonSheet } from './PersonSheets'
@@ -116,9 +117,11 @@ export function PeopleScreen(): ReactElement {
   return (
     <Screen inTabs>
       <ScreenHeader title="People" />
-      <Loaded query={query}>
-        {(roles) => (roles.length === 0 ? <NoPeopleYet /> : <Directory roles={roles} />)}
-      </Loaded>
+      <EditsNeed rule={mayEdit}>
+        <Loaded query={query}>
+          {(roles) => (roles.length === 0 ? <NoPeopleYet /> : <Directory roles={roles} />)}
+        </Loaded>
+      </EditsNeed>
     </Screen>
   )
 }

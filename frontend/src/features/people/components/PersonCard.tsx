@@ -1,10 +1,11 @@
-import { personDealSources, type Person, type PersonDeal } from '@deal-workspace/shared'
+import { mayEdit, personDealSources, type Person, type PersonDeal } from '@deal-workspace/shared'
 import { router } from 'expo-router'
 import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { routes } from '@/components/navigation'
 import { Card, EmptyState, Inline, ListPage, Loaded, Stack, Text } from '@/components/ui'
 import { listPersonDeals } from '@/database'
+import { EditsNeed } from '@/features/permissions'
 import { StageChip } from '@/features/stages'
 import { useGrowingList } from '@/features/workspace'
 import { usePerson } from '../hooks/usePerson'
@@ -49,7 +50,9 @@ function DetailsAndDeals({
       onEndReached={showMore}
       ListHeaderComponent={
         <Stack gap="lg">
-          <ContactDetails person={person} onDeleted={onDeleted} />
+          <EditsNeed rule={mayEdit}>
+            <ContactDetails person={person} onDeleted={onDeleted} />
+          </EditsNeed>
           <Text variant="label" level={2}>
             Deals
           </Text>

@@ -1,6 +1,7 @@
 import {
   addPerson,
   editPerson,
+  managesAllDeals,
   personForm,
   type Person,
   type PersonRole,
@@ -8,7 +9,7 @@ import {
 import type { ReactElement } from 'react'
 import { FormSheet } from '@/components/form'
 import { Button, useSheets, useThisSheet } from '@/components/ui'
-import { useActionForm } from '@/features/workspace'
+import { useActionForm, useActor } from '@/features/workspace'
 import { useDuplicateCheck } from '../hooks/useDuplicateCheck'
 import { DeletePersonSheet } from './DeletePersonSheet'
 import { PersonFields } from './PersonFields'
@@ -54,6 +55,7 @@ interface EditPersonSheetProps {
 export function EditPersonSheet({ person, onDeleted }: EditPersonSheetProps): ReactElement {
   const sheets = useSheets()
   const { close } = useThisSheet()
+  const mayDelete = managesAllDeals(useActor())
   const maySave = useDuplicateCheck({ stored: person })
   const form = useActionForm({
     schema: personForm,
@@ -75,7 +77,7 @@ export function EditPersonSheet({ person, onDeleted }: EditPersonSheetProps): Re
       saveLabel="Save person"
       secondary={
         <Button
-          edits
+          disabled={!mayDelete}
           variant="destructive"
           label="Delete"
           onPress={() => sheets.open(<DeletePersonSheet person={person} onDeleted={onDeleted} />)}

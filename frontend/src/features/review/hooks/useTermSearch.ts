@@ -1,6 +1,6 @@
 import { proposeFields, type DealDocument } from '@deal-workspace/shared'
-import { useEffect, useEffectEvent, useState } from 'react'
-import { messageOf } from '@/components/ui'
+import { use, useEffect, useEffectEvent, useState } from 'react'
+import { messageOf, ReadOnly } from '@/components/ui'
 import { useOpenWorkspace } from '@/features/workspace'
 import { localExtractor, pdfTextExtractor } from '@/services/extractor'
 
@@ -25,7 +25,8 @@ const opening: SearchState = { phase: 'reading', pagesRead: 0, pageCount: 0 }
 export function useTermSearch(document: DealDocument, isScan: boolean): TermSearch {
   const { files, store } = useOpenWorkspace()
   const { id: documentId, transactionId, fileKey } = document
-  const [state, setState] = useState<SearchState>(isScan ? opening : { phase: 'idle' })
+  const startsAtOnce = !use(ReadOnly) && isScan
+  const [state, setState] = useState<SearchState>(startsAtOnce ? opening : { phase: 'idle' })
   const isReading = state.phase === 'reading'
 
   const search = useEffectEvent(async (signal: AbortSignal): Promise<SearchState> => {

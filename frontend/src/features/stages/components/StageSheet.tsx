@@ -2,6 +2,7 @@ import {
   advanceStage,
   contractGap,
   managesAllDeals,
+  roleLimits,
   stageLabels,
   stagesAhead,
   stillOpenAt,
@@ -12,6 +13,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useState, type ReactElement } from 'react'
 import { Button, Choices, Field, Group, Notice, Sheet, Text, useThisSheet } from '@/components/ui'
 import { ConcernRows, useDeal, useDealAction, useDealLinks } from '@/features/current-deal'
+import { ReadOnlyNote } from '@/features/permissions'
 import { useActor, useNow } from '@/features/workspace'
 
 function StillOpen({ stage }: { stage: Stage }): ReactElement {
@@ -81,6 +83,7 @@ export function StageSheet(): ReactElement {
             : 'This deal is closed. Its records stay as they are.'}
         </Text>
       )}
+      {previous && !managesAllDeals(actor) && <ReadOnlyNote text={roleLimits.undoing} />}
     </Sheet>
   )
 }

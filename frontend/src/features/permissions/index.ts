@@ -1,0 +1,2 @@
+export * from './components/EditsNeed'
+export * from './components/ReadOnlyNote'
