@@ -4,6 +4,9 @@ import { readConfig } from './core/config'
 /** How long requests in flight get to finish. A device sends again whatever is cut off. */
 const SHUTDOWN_GRACE_MS = 8000
 
+// The database holds clients' contracts, and DATA_DIR may be a folder that others can read.
+process.umask(0o077)
+
 try {
   const config = readConfig(process.env)
   const { server, backend } = await buildServer(config)

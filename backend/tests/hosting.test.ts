@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises'
+import { readdir, stat, utimes, writeFile } from 'node:fs/promises'
 import { request } from 'node:http'
 import { join } from 'node:path'
 import { sql } from 'kysely'
@@ -64,6 +64,18 @@ test('instances that start together on an empty database share accounts and file
   }
 })
 
+test.skipIf(process.platform === 'win32')(
+  "what it stores is closed to the machine's other users",
+  async () => {
+    const env = await newStorage()
+    await startProcess(env)
+    for (const name of await readdir(env.DATA_DIR, { recursive: true })) {
+      expect((await stat(join(env.DATA_DIR, name))).mode & 0o077, name).toBe(0)
+    }
+    expect.hasAssertions()
+  },
+)
+
 test('a newer database is refused untouched, and a migration that fails leaves no trace', async () => {
   const env = await newStorage()
   const { db } = await start(env)
@@ -121,7 +133,6 @@ test('a start clears what has expired and uploads that a crash left, and nothing
   await before.signInByLink()
   await before.requestLink(newAddress())
   const incoming = join(env.DATA_DIR, 'files', 'incoming')
-  await mkdir(incoming, { recursive: true })
   for (const name of ['abandoned', 'arriving']) await writeFile(join(incoming, name), 'part')
   vi.setSystemTime(Date.now() + 2 * DAY_MS)
   await utimes(join(incoming, 'arriving'), Date.now() / 1000, Date.now() / 1000)

@@ -70,6 +70,10 @@ export async function startTestServer(env: Record<string, string> = {}) {
     ...env,
   })
   const { server, backend } = await buildServer(config, { log: write, error: write })
+  const routes: string[] = []
+  server.addHook('onRoute', ({ method, url }) => {
+    routes.push(...[method].flat().map((one) => `${one} ${url}`))
+  })
   const url = await server.listen({ host: config.host, port: 0 })
   const call = caller(url)
 
@@ -84,6 +88,7 @@ export async function startTestServer(env: Record<string, string> = {}) {
     server,
     db: backend.db,
     config,
+    routes,
     /** What the server has printed, with the cause of any 500. */
     logged,
     /** Calls with no token. */
