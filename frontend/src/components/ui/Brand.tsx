@@ -46,7 +46,11 @@ export function Backdrop(): ReactElement | null {
       style={[StyleSheet.absoluteFill, { opacity: backdrop.opacity, pointerEvents: 'none' }]}
     >
       {background && (
-        <Image source={{ uri: background.uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: background.uri }}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <LinearGradient
         colors={[primary, `${primary}00`, `${accent}00`, accent]}

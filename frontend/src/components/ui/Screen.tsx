@@ -22,7 +22,7 @@ export function Screen({ inTabs, wide, children }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets()
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-<Backdrop />
+      <Backdrop />
       <View
         style={[
           styles.fill,
@@ -68,7 +68,7 @@ export function ScreenHeader({
         ) : null}
       </Stack>
       {children}
-{!onBack && <BrandLogo />}
+      {!onBack && <BrandLogo />}
     </Inline>
   )
 }

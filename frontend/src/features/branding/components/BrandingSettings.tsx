@@ -1,10 +1,4 @@
-import {
-  keysOf,
-  noBranding,
-  ownsWorkspace,
-  roleLimits,
-  setBranding,
-} from '@deal-workspace/shared'
+import { keysOf, noBranding, ownsWorkspace, roleLimits, setBranding } from '@deal-workspace/shared'
 import Building from 'lucide-react-native/icons/building'
 import Palette from 'lucide-react-native/icons/palette'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'

@@ -19,7 +19,11 @@ function AddressHeader(): ReactElement {
   const sheets = useSheets()
   return (
     <ScreenHeader title={property.address} subtitle={localityOf(property)} onBack={() => goBack()}>
-<IconButton label="Generate" icon={FileOutput} onPress={() => sheets.open(<GenerateSheet />)} />
+      <IconButton
+        label="Generate"
+        icon={FileOutput}
+        onPress={() => sheets.open(<GenerateSheet />)}
+      />
       <IconButton
         label="Deal menu"
         icon={EllipsisVertical}

@@ -58,9 +58,11 @@ export function AppRoot(): ReactElement {
           {isReady && (
             <WorkspaceProvider>
               <RemindersProvider>
-                <BrandTheme><SheetHost>
-                  <AppScreens />
-                </SheetHost></BrandTheme>
+                <BrandTheme>
+                  <SheetHost>
+                    <AppScreens />
+                  </SheetHost>
+                </BrandTheme>
               </RemindersProvider>
             </WorkspaceProvider>
           )}
