@@ -5,7 +5,7 @@ import { openDatabase, WorkspaceStore, type Topic } from '@/database'
 import { listTeammates } from '@/database/queries/teammates'
 import { useDeviceSettings } from '@/stores/deviceSettings'
 import type { WorkspaceLink } from './api'
-import { FileStore, openFileFolder } from './files'
+import { fileServerOf, FileStore, openFileFolder } from './files'
 
 export const LOCAL_WORKSPACE_KEY = 'local'
 
@@ -62,7 +62,7 @@ export async function openWorkspace(
   )
   const refreshBasics = async (): Promise<void> => basics.setState(await readBasics(store), true)
   const [folder] = await Promise.all([openFileFolder(key), refreshBasics()])
-  const files = new FileStore(folder, db)
+  const files = new FileStore(folder, db, link && fileServerOf(link))
   store.onChange(async (touches) => {
     if (touches.some(({ releasesFile }) => releasesFile)) void files.sweep()
     if (touches.some(({ type }) => basicTopics.includes(type))) await refreshBasics()

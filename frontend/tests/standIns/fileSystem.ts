@@ -70,6 +70,24 @@ class FileSystemFile extends Entry {
     if (disk.isFull) throw new Error('No space left on device')
   }
 
+  open(mode: string) {
+    const descriptor = fs.openSync(this.path, mode === 'r' ? 'r' : 'r+')
+    return {
+      offset: mode === 'wa' ? this.size : 0,
+      readBytes(length: number) {
+        const bytes = new Uint8Array(length)
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset)
+        this.offset += count
+        return bytes.slice(0, count)
+      },
+      writeBytes(bytes: Uint8Array) {
+        if (disk.isFull) throw new Error('No space left on device')
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset)
+      },
+      close: () => fs.closeSync(descriptor),
+    }
+  }
+
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path))
   }

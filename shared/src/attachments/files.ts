@@ -34,7 +34,7 @@ export function isPhoto({ fileKey }: Pick<Attachment, 'fileKey'>): boolean {
 }
 
 /** The name and type that an attachment leaves the app under. */
-export function outgoingAttachment({ name, fileKey }: Attachment): {
+export function outgoingAttachment({ name, fileKey }: Pick<Attachment, 'name' | 'fileKey'>): {
   name: string
   mimeType: string
 } {

@@ -1,4 +1,5 @@
 import { unusedFileKeys, type Database } from '@/database'
+import { awaitedFileKeys } from '@/database/queries/syncQueue'
 import { fileKeyOf } from './fileKey'
 import { Transfers } from './transfers'
 import type { Bytes, FileFolder, FileServer } from './types'
@@ -22,6 +23,13 @@ export class FileStore {
   /** Whether the file is on this device. */
   holds(key: string): Promise<boolean> {
     return this.folder.has(key)
+  }
+
+  /** The files that this device holds and the server lacks. */
+  async unsentKeys(): Promise<string[]> {
+    const awaited = await awaitedFileKeys(this.db)
+    const held = await Promise.all(awaited.map((key) => this.holds(key)))
+    return awaited.filter((_, position) => held[position])
   }
 
   async read(key: string): Promise<Bytes> {
@@ -52,6 +60,28 @@ export class FileStore {
         await this.removeUnused([key])
       }
     })
+  }
+
+  /** `keep` for a copied deal: brings each file from another workspace's store, one at a time. */
+  keepCopies<Result>(
+    source: FileStore,
+    keys: string[],
+    record: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.inTurn(async () => {
+      try {
+        for (const key of keys)
+          if (!(await this.holds(key))) await this.folder.write(key, await source.read(key))
+        return await record()
+      } finally {
+        await this.removeUnused(keys)
+      }
+    })
+  }
+
+  /** Lends the folder to a backup or a restore. No file is kept or swept until `work` ends. */
+  withFolder<Result>(work: (folder: FileFolder) => Promise<Result>): Promise<Result> {
+    return this.inTurn(() => work(this.folder))
   }
 
   /** Removes every file that nothing refers to. */

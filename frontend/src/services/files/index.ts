@@ -1,5 +1,6 @@
 export * from './fileFolder'
 export * from './fileKey'
+export * from './fileServer'
 export * from './fileStore'
 export { FileUnavailable } from './transfers'
 export * from './types'

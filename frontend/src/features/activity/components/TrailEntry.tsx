@@ -1,8 +1,32 @@
-import { formatTime, headlineOf, wallClockAt, type TrailRun } from '@deal-workspace/shared'
-import { memo, useState, type ReactElement } from 'react'
-import { Button, IconTile, Inline, Stack, Text } from '@/components/ui'
+import {
+  formatTime,
+  headlineOf,
+  wallClockAt,
+  type ActivityEntry,
+  type TrailRun,
+} from '@deal-workspace/shared'
+import Replace from 'lucide-react-native/icons/replace'
+import UserCog from 'lucide-react-native/icons/user-cog'
+import { memo, useState, type ReactElement, type ReactNode } from 'react'
+import { Button, IconTile, Inline, Stack, Text, type IconShape } from '@/components/ui'
 import { sectionLooks } from '@/features/current-deal'
-import { space } from '@/theme'
+import { PendingSync, SaveFileButton } from '@/features/sync'
+import { space, type Tone } from '@/theme'
+
+function lookOf({ action, targetType, section }: ActivityEntry): { icon: IconShape; tone: Tone } {
+  if (action === 'overwritten') return { icon: Replace, tone: 'warning' }
+  return targetType === 'member' ? { icon: UserCog, tone: 'accent' } : sectionLooks[section]
+}
+
+function KeptFile({ entry: { fileKey, targetLabel } }: { entry: ActivityEntry }): ReactNode {
+  return (
+    fileKey && (
+      <Inline>
+        <SaveFileButton fileKey={fileKey} name={targetLabel || 'File'} />
+      </Inline>
+    )
+  )
+}
 
 interface TrailEntryProps {
   run: TrailRun
@@ -19,10 +43,11 @@ export const TrailEntry = memo(function TrailEntry({
   // Held by id, because the list reuses this component for other rows.
   const [unfoldedId, setUnfoldedId] = useState<string>()
   const isUnfolded = unfoldedId === first.id
-  const { icon, tone } = sectionLooks[first.section]
+  const { icon, tone } = lookOf(first)
   const byline = [
-    first.actorName,
+    first.action === 'overwritten' ? `${first.actorName}’s change` : first.actorName,
     formatTime(wallClockAt(first.at, timeZone).time),
+    first.importedBy && `Copied in by ${first.importedBy}`,
     showsAddress && first.address,
   ]
 
@@ -37,13 +62,16 @@ export const TrailEntry = memo(function TrailEntry({
           </Text>
         )}
         <Text variant="small">{byline.filter(Boolean).join(' · ')}</Text>
+        <PendingSync alone id={first.actionId} />
+        {run.length === 1 && <KeptFile entry={first} />}
         {isUnfolded &&
-          run.map(({ id, targetLabel, detail }) => (
-            <Stack key={id} gap="none" style={{ marginTop: space.sm }}>
+          run.map((entry) => (
+            <Stack key={entry.id} gap="none" style={{ marginTop: space.sm }}>
               <Text variant="small" tone="heading">
-                {targetLabel}
+                {entry.targetLabel}
               </Text>
-              {detail !== '' && <Text variant="small">{detail}</Text>}
+              {entry.detail !== '' && <Text variant="small">{entry.detail}</Text>}
+              <KeptFile entry={entry} />
             </Stack>
           ))}
       </Stack>

@@ -3,14 +3,13 @@ import FileText from 'lucide-react-native/icons/file-text'
 import { useState, type ReactElement } from 'react'
 import { Image, useWindowDimensions, View } from 'react-native'
 import { PdfView } from '@/components/pdf'
-import { EmptyState, Loaded } from '@/components/ui'
-import { useFileUri } from '../hooks/useFileUri'
+import { EmptyState } from '@/components/ui'
+import { StoredFile } from '@/features/sync'
 
 /** What the sheet's title, footer and margins leave of the window. */
 const SHARE_OF_WINDOW = 0.68
 
 export function FullView({ attachment }: { attachment: Attachment }): ReactElement {
-  const query = useFileUri(attachment.fileKey)
   const height = useWindowDimensions().height * SHARE_OF_WINDOW
   const [hasFailed, setFailed] = useState(false)
   const fail = (): void => setFailed(true)
@@ -21,7 +20,7 @@ export function FullView({ attachment }: { attachment: Attachment }): ReactEleme
     )
   }
   return (
-    <Loaded query={query}>
+    <StoredFile fileKey={attachment.fileKey}>
       {(uri) =>
         isPdf ? (
           <View style={{ height }}>
@@ -38,6 +37,6 @@ export function FullView({ attachment }: { attachment: Attachment }): ReactEleme
           />
         )
       }
-    </Loaded>
+    </StoredFile>
   )
 }

@@ -3,11 +3,26 @@ import FileText from 'lucide-react-native/icons/file-text'
 import type { ReactElement } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { Icon, Text } from '@/components/ui'
+import { lookOfMissingFile, useFileUri } from '@/features/sync'
 import { makeStyles, radius } from '@/theme'
-import { useFileUri } from '../hooks/useFileUri'
 
-function Picture({ fileKey }: { fileKey: string }): ReactElement | null {
-  const { data: uri } = useFileUri(fileKey)
+const SMALLEST_WITH_WORDS = 72
+
+function Picture({ fileKey, side }: { fileKey: string; side: number }): ReactElement | null {
+  const { data: uri, error } = useFileUri(fileKey)
+  if (error) {
+    const { icon, title } = lookOfMissingFile(error)
+    return (
+      <>
+        <Icon shape={icon} size={side / 3} />
+        {side >= SMALLEST_WITH_WORDS && (
+          <Text variant="chip" centered maxFontSizeMultiplier={1}>
+            {title}
+          </Text>
+        )}
+      </>
+    )
+  }
   // Android would otherwise hold each photo in memory at its full size.
   return uri ? (
     <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
@@ -23,7 +38,7 @@ export function Thumbnail({ attachment, side }: ThumbnailProps): ReactElement {
   return (
     <View aria-hidden style={[useStyles().tile, { width: side, height: side }]}>
       {isPhoto(attachment) ? (
-        <Picture fileKey={attachment.fileKey} />
+        <Picture fileKey={attachment.fileKey} side={side} />
       ) : (
         <>
           <Icon shape={FileText} size={side / 3} />

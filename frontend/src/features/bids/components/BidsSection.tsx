@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { Button, EmptyState, Fab, ListPage, Page, Row, RowCard, useSheets } from '@/components/ui'
 import { OnFocusedRecord, sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
+import { PendingSync } from '@/features/sync'
 import { useNow } from '@/features/workspace'
 import { BidRequestSheet } from './BidRequestSheet'
 import { BidSheet } from './BidSheet'
@@ -20,7 +21,9 @@ function RequestCard({ request, today }: { request: BidRequest; today: DateStrin
         subtitle={requestSummary(deal, request)}
         badge={<PhaseChip phase={phaseOf(deal, request, today)} />}
         onPress={() => sheets.open(<BidRequestSheet bidRequestId={request.id} />)}
-      />
+      >
+        <PendingSync alone id={request.id} />
+      </Row>
       <BidTable request={request} />
     </RowCard>
   )

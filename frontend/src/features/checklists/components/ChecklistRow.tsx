@@ -12,6 +12,7 @@ import Minus from 'lucide-react-native/icons/minus'
 import type { ReactElement } from 'react'
 import { Checkbox, IconButton, Row, RowCard, Text } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
+import { PendingSync } from '@/features/sync'
 import { whoAndWhen } from '../describeItem'
 
 interface ChecklistRowProps {
@@ -84,6 +85,7 @@ export function ChecklistRow({ item, moves, onOpen }: ChecklistRowProps): ReactE
           </Text>
         )}
         {files > 0 && <Text variant="small">{countOf(files, 'attachment')}</Text>}
+        <PendingSync alone id={itemId} />
       </Row>
     </RowCard>
   )

@@ -2,6 +2,7 @@ import type { Deadline, Standing, WallClock } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
 import { DueChip } from '@/components/DueChip'
 import { Chip, Inline } from '@/components/ui'
+import { PendingSync } from '@/features/sync'
 import { space } from '@/theme'
 import { DayOffChips } from './DayOffChips'
 
@@ -20,6 +21,7 @@ export function DeadlineChips({ deadline, standing, now }: DeadlineChipsProps): 
       {standing === 'waived' && <Chip label="Waived" />}
       {dueDate && isLive && <DueChip dueDate={dueDate} cutoffTime={cutoffTime} now={now} />}
       {dueDate && <DayOffChips date={dueDate} />}
+      <PendingSync id={deadline.id} />
     </Inline>
   )
 }

@@ -8,6 +8,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import type { ReactElement } from 'react'
 import { Chip, IconButton, Inline, Row, RowCard, Text, useSheets } from '@/components/ui'
 import { sectionLooks, useDealLinks } from '@/features/current-deal'
+import { PendingSync } from '@/features/sync'
 import { space } from '@/theme'
 import { documentTones, holdupTones } from '../statusTones'
 import { DocumentSheet } from './DocumentSheet'
@@ -40,6 +41,7 @@ export function DocumentRow({ document, holdup }: DocumentRowProps): ReactElemen
             label={documentStatusLabels[document.status]}
             tone={documentTones[document.status]}
           />
+          <PendingSync id={document.id} fileKey={document.fileKey} />
           {holdup && (
             <Text variant="small" tone={holdupTones[holdup.kind]}>
               {holdup.text}

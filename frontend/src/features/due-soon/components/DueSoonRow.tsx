@@ -7,6 +7,7 @@ import { routes } from '@/components/navigation'
 import { Checkbox, Chip, Icon, Inline, Row, RowCard, Text } from '@/components/ui'
 import { sectionLooks } from '@/features/current-deal'
 import { DayOffChips } from '@/features/deadlines'
+import { PendingSync } from '@/features/sync'
 import { size, space } from '@/theme'
 import type { DueItem } from '../hooks/useDueItems'
 
@@ -45,6 +46,7 @@ export function DueSoonRow({ item, now, onTick }: DueSoonRowProps): ReactElement
             <DueChip dueDate={dueDate} cutoffTime={cutoffTime} now={now} />
           )}
           <DayOffChips date={dueDate} />
+          <PendingSync id={id} />
         </Inline>
       </Row>
     </RowCard>

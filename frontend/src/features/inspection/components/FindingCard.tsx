@@ -21,6 +21,7 @@ import {
 } from '@/components/ui'
 import { sectionLooks, useDeal, useDealLinks } from '@/features/current-deal'
 import { SeverityChip } from '@/features/findings'
+import { PendingSync } from '@/features/sync'
 import { size, space } from '@/theme'
 import { chainTones } from '../chainTones'
 import type { Selection } from '../hooks/useSelection'
@@ -76,6 +77,7 @@ export function FindingCard({ finding, selection }: FindingCardProps): ReactElem
               .filter(Boolean)
               .join(' · ')}
           </Text>
+          <PendingSync id={id} />
         </Inline>
       </Row>
       {link && !selection.isOn && (

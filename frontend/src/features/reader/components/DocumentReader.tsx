@@ -1,10 +1,10 @@
 import { recordPageCount, type DealDocument } from '@deal-workspace/shared'
-import { useQuery } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { PdfView, type PdfFailure } from '@/components/pdf'
-import { ErrorState, Loaded, Stack } from '@/components/ui'
+import { ErrorState, Stack } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
-import { useOpenWorkspace, useWrite } from '@/features/workspace'
+import { StoredFile } from '@/features/sync'
+import { useWrite } from '@/features/workspace'
 import { PasswordPrompt } from './PasswordPrompt'
 import { ReaderBar } from './ReaderBar'
 
@@ -104,21 +104,13 @@ function OpenDocument({
   )
 }
 
-function StoredDocument(props: Omit<OpenDocumentProps, 'uri'>): ReactElement {
-  const { fileKey } = props.document
-  const { key, files } = useOpenWorkspace()
-  const query = useQuery({
-    queryKey: ['fileUri', key, fileKey],
-    queryFn: () => files.uri(fileKey),
-    // The address dies with the file, which may be deleted and imported again.
-    gcTime: 0,
-  })
-  return <Loaded query={query}>{(uri) => <OpenDocument {...props} uri={uri} />}</Loaded>
-}
-
 /** A document's pages and the bar under them. It fills its parent: a screen or a side panel. */
 export function DocumentReader(props: DocumentReaderProps): ReactElement | null {
   const document = useDeal().documents.find(({ id }) => id === props.documentId)
   if (!document) return null
-  return <StoredDocument key={document.id} {...props} document={document} />
+  return (
+    <StoredFile key={document.id} fileKey={document.fileKey}>
+      {(uri) => <OpenDocument {...props} document={document} uri={uri} />}
+    </StoredFile>
+  )
 }

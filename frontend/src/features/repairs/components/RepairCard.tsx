@@ -4,6 +4,8 @@ import {
   formatMoney,
   repairWarning,
   sideLabels,
+  whoRepairs,
+  workDays,
   type DateString,
   type Repair,
 } from '@deal-workspace/shared'
@@ -13,7 +15,7 @@ import type { ReactElement } from 'react'
 import { Card, Chip, Inline, Stack, Text } from '@/components/ui'
 import { Thumbnail } from '@/features/attachments'
 import { useDeal } from '@/features/current-deal'
-import { whoRepairs, workDays } from '../describeRepair'
+import { PendingSync } from '@/features/sync'
 import { RepairStatusChip } from './RepairStatusChip'
 
 const THUMBNAILS_SHOWN = 4
@@ -41,6 +43,7 @@ export function RepairCard({ repair, today, onPress }: RepairCardProps): ReactEl
         <RepairStatusChip status={repair.status} />
         {days ? <Chip icon={CalendarDays} label={days} /> : null}
         {warning && <Chip icon={TriangleAlert} tone={warning.level} label={warning.label} />}
+        <PendingSync id={repair.id} />
       </Inline>
       {evidence.length > 0 && (
         <Inline wrap>

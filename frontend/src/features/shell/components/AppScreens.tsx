@@ -4,6 +4,7 @@ import { useSheets } from '@/components/ui'
 import { useAccountNotices } from '@/features/account'
 import { PhotoRecovery } from '@/features/attachments'
 import { ScanRecovery } from '@/features/scans'
+import { SyncBar, useSyncLoops } from '@/features/sync'
 import { useShownWorkspace } from '@/features/workspace'
 import { usableKey, useAccount } from '@/services/account'
 import { useCompanion } from '@/stores/companion'
@@ -18,6 +19,7 @@ export function AppScreens(): ReactElement {
   const shownKey = useShownWorkspace()?.open.key
   const { closeAll } = useSheets()
   useAccountNotices()
+  useSyncLoops()
 
   // Sheets close in the same render as the change, so none ever sees another workspace.
   useEffect(
@@ -31,7 +33,7 @@ export function AppScreens(): ReactElement {
   )
 
   return (
-    <>
+    <SyncBar>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas } }}
         screenLayout={({ route, children }) =>
@@ -48,6 +50,6 @@ export function AppScreens(): ReactElement {
           <ScanRecovery />
         </Fragment>
       )}
-    </>
+    </SyncBar>
   )
 }

@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download'
 import type { ReactElement } from 'react'
 import { routes } from '@/components/navigation'
 import { Button, EmptyState, Page, Screen } from '@/components/ui'
+import { SyncStatus } from '@/features/sync'
 import { useAccount } from '@/services/account'
 
 /** Shown until a shared workspace's first pull has landed. */
@@ -18,6 +19,7 @@ export function DownloadScreen(): ReactElement {
           title={`Downloading ${name}`}
           text="This needs a connection once. After that, the workspace works offline too."
         />
+        <SyncStatus />
         <Button
           variant="text"
           label="Choose another workspace"

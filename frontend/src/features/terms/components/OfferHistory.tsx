@@ -9,6 +9,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
 import { Button, Card, Group, Inline, Stack, Text, useSheets } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
+import { PendingSync } from '@/features/sync'
 import { useNow } from '@/features/workspace'
 import { LogOfferSheet } from './LogOfferSheet'
 import { OfferChip } from './OfferChip'
@@ -35,6 +36,7 @@ function OfferCard({ offer, today }: { offer: Offer; today: DateString }): React
           {offer.notes}
         </Text>
       ) : null}
+      <PendingSync alone id={offer.id} />
     </Card>
   )
 }

@@ -1,1 +1,0 @@
-export { whoRepairs, workDays } from '@deal-workspace/shared'

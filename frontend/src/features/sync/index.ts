@@ -1,0 +1,8 @@
+export * from './components/PendingSync'
+export * from './components/SaveFileButton'
+export * from './components/StoredFile'
+export * from './components/SyncBar'
+export { SyncButton, SyncSettings, SyncStatus } from './components/SyncStatus'
+export * from './hooks/useFileUri'
+export { useIsPending } from './hooks/usePending'
+export { useSyncLoops, useSyncNow } from './hooks/useSync'

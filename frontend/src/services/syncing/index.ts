@@ -1,0 +1,2 @@
+export * from './keepInSync'
+export { healthy, syncLoopOf, type SyncHealth } from './syncLoop'

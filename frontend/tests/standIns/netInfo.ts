@@ -1,0 +1,20 @@
+import { DeviceEventEmitter, NativeModules } from 'react-native'
+
+let isConnected = true
+
+/** Like iOS, it does not say whether the internet can be reached, which leaves that to NetInfo's poll. */
+const currentState = () => ({ type: isConnected ? 'wifi' : 'none', isConnected, details: null })
+
+export function setConnected(connected: boolean) {
+  isConnected = connected
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', currentState())
+}
+
+NativeModules.RNCNetInfo = {
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => currentState(),
+}
+
+beforeEach(() => setConnected(true))
