@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config'
 import typescript from 'typescript-eslint'
 
 const app = 'frontend/src'
-const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'frontend/tests/**', 'bench/**']
+const tests = ['**/*.test.{ts,tsx}', 'e2e/**', '{frontend,backend}/tests/**', 'bench/**']
 const features = readdirSync(`${import.meta.dirname}/${app}/features`)
 
 /** Forbids the files under `layer` to import from the layers in `others`. */

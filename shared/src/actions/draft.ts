@@ -147,6 +147,13 @@ export class Draft {
     this.quietIds.add(recordId)
   }
 
+  /** Keeps away a generated record that the user deleted from the deal before it was copied. */
+  dismiss({ type, id, transactionId }: Tombstone): void {
+    const { before, version } = this.baseOf(type, id)
+    this.changed.set(id, { id, type, transactionId, before, after: null, version, dismissed: true })
+    this.quiet(id)
+  }
+
   private refuseIfNeeded(type: RecordType, id: string, dependents: Dependent[]): void {
     const { nameOf } = this.wording
     const holders = dependents

@@ -25,6 +25,8 @@ export const syncTables: string[] = [
     id TEXT PRIMARY KEY NOT NULL, status INTEGER NOT NULL, reason TEXT NOT NULL,
     entries TEXT NOT NULL, fileKey TEXT
   ) STRICT`,
+  index('dealCard', 'assignedUserId', 'urgency', 'updatedAt DESC', 'searchText'),
+  index('dealCard', 'assignedUserId', 'stage', 'urgency', 'updatedAt DESC'),
 
   'ALTER TABLE activityEntry ADD COLUMN importedBy TEXT',
   'ALTER TABLE activityEntry ADD COLUMN fileKey TEXT',

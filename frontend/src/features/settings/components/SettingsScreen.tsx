@@ -14,6 +14,8 @@ import {
   Text,
 } from '@/components/ui'
 import { AccountSettings } from '@/features/account'
+import { SyncSettings } from '@/features/sync'
+import { BrandingSettings } from '@/features/branding'
 import { sectionLooks } from '@/features/current-deal'
 import { ProfileSettings } from '@/features/profile'
 import { RegionSettings } from '@/features/region'
@@ -32,8 +34,10 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader title="Settings" />
       <Page>
         <AccountSettings />
+        <SyncSettings />
         <ProfileSettings />
         <RegionSettings />
+        <BrandingSettings />
         <Group title="Moving between sections">
           <Choices
             label="Navigation style"
