@@ -26,7 +26,8 @@ export const lineField = z
   .string()
   .trim()
   .min(1, 'Fill this in.')
-  .max(MAX_LINE_LENGTH, `Use at most ${MAX_LINE_LENGTH} characters.`)
+  // Stops here, so that no later check reads a huge paste.
+  .max(MAX_LINE_LENGTH, { error: `Use at most ${MAX_LINE_LENGTH} characters.`, abort: true })
 
 export const notesField = z
   .string()
