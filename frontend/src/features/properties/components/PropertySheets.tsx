@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { FormSheet } from '@/components/form'
 import { routes } from '@/components/navigation'
 import { useThisSheet } from '@/components/ui'
-import { useDeal } from '@/features/current-deal'
+import { useDeal, useMayEditProperty } from '@/features/current-deal'
 import { useActionForm } from '@/features/workspace'
 import { PropertyFields, type TypedProperty } from './PropertyFields'
 
@@ -39,6 +39,7 @@ export function NewPropertySheet(): ReactElement {
 
 export function EditPropertySheet(): ReactElement {
   const { property, transaction, participants } = useDeal()
+  const mayEditProperty = useMayEditProperty()
   const { close } = useThisSheet()
   const form = useActionForm({
     schema: propertyForm,
@@ -58,7 +59,7 @@ export function EditPropertySheet(): ReactElement {
   })
   return (
     <FormSheet form={form} title="Edit property" saveLabel="Save property">
-      <PropertyFields control={form.control} />
+      <PropertyFields control={form.control} locksProperty={!mayEditProperty} />
     </FormSheet>
   )
 }
