@@ -1,3 +1,5 @@
 export * from './progress'
+export * from './restoreBackup'
+export * from './writeBackup'
 export * from './writeDealFile'
-export * from './zip'
+export * from './shareZip'

@@ -3,7 +3,7 @@ import type { Bytes, FileStore } from '../files'
 import type { OutgoingFile } from '../sharing'
 import { isIntact } from './isIntact'
 import type { Report } from './progress'
-import type { AddToZip } from './zip'
+import type { AddToZip } from './writeZip'
 
 export const MISSING_LIST_PATH = 'Missing files.txt'
 

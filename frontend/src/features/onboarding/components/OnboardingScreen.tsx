@@ -8,6 +8,7 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { routes } from '@/components/navigation'
 import { Button, IconTile, Row, RowCard, Screen, Stack, Text } from '@/components/ui'
+import { RestoreButton } from '@/features/backup'
 import { useAction } from '@/features/workspace'
 import { useAccount } from '@/services/account'
 import { devicePlace } from '@/services/devicePlace'
@@ -59,6 +60,7 @@ export function OnboardingScreen(): ReactElement {
             label={isSignedIn ? 'Choose a shared workspace' : 'Sign in'}
             onPress={() => router.navigate(isSignedIn ? routes.workspaces : routes.signIn)}
           />
+          <RestoreButton />
         </Stack>
         <Text variant="small">{shortDisclaimer}</Text>
       </ScrollView>

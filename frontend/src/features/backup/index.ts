@@ -1,0 +1,2 @@
+export * from './components/BackupSettings'
+export * from './components/RestoreButton'
