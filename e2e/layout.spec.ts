@@ -77,4 +77,17 @@ test('side buttons take the place of the carousel, and keep an unsaved form', as
   await checkScreen(page, 'side-buttons')
   await openTab(page, 'Terms')
   await expect(field(page, 'Price')).toHaveValue('41')
+
+  // The narrowest that a section gets: half of 600 px, less the buttons.
+  await resize(page, 600)
+  await expect(field(page, 'Price')).toHaveValue('41')
+  for (const tab of await page.getByRole('tab').all()) {
+    const name = (await tab.getAttribute('aria-label'))!
+    await openTab(page, name)
+    await expect(panel(page)).toBeVisible()
+    if (process.env.SHOTS_DIR) {
+      await page.waitForTimeout(400)
+      await page.screenshot({ path: `${process.env.SHOTS_DIR}/side-600-${name}.png` })
+    }
+  }
 })

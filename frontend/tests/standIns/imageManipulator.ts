@@ -43,6 +43,6 @@ function manipulate(source: string | Photo) {
   return context
 }
 
-const mockModule = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } }
+const mockModule = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg', PNG: 'png' } }
 
 jest.mock('expo-image-manipulator', () => mockModule)

@@ -19,17 +19,27 @@ export function browserPage({ html: page, paper, watermark }: Printout): string 
       position: fixed;
       inset: 0;
       z-index: 1;
-      width: 100%;
-      height: 100%;
+      display: grid;
+      place-content: center;
+      overflow: hidden;
       pointer-events: none;
-      fill: #b42318;
+    }
+    .watermark::before {
+      content: attr(data-text);
+      color: #b42318;
       opacity: 0.16;
+      font-size: 100pt;
       font-weight: 700;
+      white-space: nowrap;
+      transform: rotate(-45deg);
+    }
+    @media screen {
+      .watermark::before {
+        font-size: min(100pt, 22vw);
+      }
     }
   </style>`
-  const mark = html`<svg class="watermark" viewBox="-260 -260 520 520">
-    <text y="32" font-size="100" text-anchor="middle" transform="rotate(-45)">${watermark}</text>
-  </svg>`
+  const mark = html`<div class="watermark" data-text="${watermark}"></div>`
   // The user's text is escaped, so these can only be the page's own tags.
   return page
     .replace('</head>', `${styles.source}</head>`)

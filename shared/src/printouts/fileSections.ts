@@ -109,22 +109,20 @@ export function checklists(deal: Deal, pictures: Pictures): Html[] {
   })
 }
 
-/** Every entry, oldest first. One tap's entries share their time and name. */
+/** Every entry, oldest first. */
 export function activityTrail({ workspace }: Deal, trail: Trail): Html {
-  const entries = [...trail].reverse()
-  const rows = entries.map((entry, position) => {
-    const previous = entries[position - 1]
-    const isFirst = entry.actionId !== previous?.actionId || entry.actorId !== previous.actorId
-    return [
-      isFirst && formatInstant(entry.at, workspace.timeZone),
-      isFirst && [entry.actorName, aside(entry.importedBy && `Copied in by ${entry.importedBy}`)],
-      [headlineOf([entry]), aside(entry.detail && dotted(...entry.detail.split('\n')))],
-    ]
-  })
+  const rows = [...trail]
+    .reverse()
+    .map((entry) => [
+      formatInstant(entry.at, workspace.timeZone),
+      [entry.actorName, aside(entry.importedBy && `Copied in by ${entry.importedBy}`)],
+      html`${headlineOf([entry])}
+        <span class="quiet">${dotted(...entry.detail.split('\n'))}</span>`,
+    ])
   const columns = [
-    { title: 'When', width: 22 },
-    { title: 'Who', width: 15 },
-    { title: 'What', width: 63 },
+    { title: 'When', width: 20 },
+    { title: 'Who', width: 13 },
+    { title: 'What', width: 67 },
   ]
   return html`<div class="dense">
     ${aside(`Times are in the ${workspace.timeZone} time zone.`)} ${table(columns, rows)}

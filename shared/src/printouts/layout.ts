@@ -84,9 +84,10 @@ export function layOutPrintout(
           <div class="letterhead">
             ${logo && html`<img src="${logo}" alt="Logo" />`}
             <b>${brokerage}</b>
-            <span class="quiet">${formatDate(today)}</span>
+            <p>
+              <span class="label">${kind}</span> <span class="quiet">${formatDate(today)}</span>
+            </p>
           </div>
-          <p class="label">${kind}</p>
           <h1>${property.address}</h1>
           <p class="quiet">${localityOf(property)}</p>
         </header>

@@ -62,13 +62,14 @@ export function repairSections(deal: Deal, trail: Trail, pictures: Pictures): Ht
       outcome === 'credit' && creditCents !== null
         ? `Credit of ${money(creditCents)}`
         : (outcome === 'repair_requested' && latest?.standing) || findingOutcomeLabels[outcome]
-    return html`<article>
-      <div class="spread">
+    const isRepaired = result === latest?.standing && latest.state === 'done'
+    return html`<article class="beside">
+      <div>
         <h3>${numbers.get(id)}. ${title}</h3>
-        ${marked(result, result === latest?.standing && latest.state === 'done' ? 'good' : 'plain')}
+        ${aside(dotted(severityMark(severity), location, source))} ${typedNotes(finding.notes)}
+        <p>Outcome: ${marked(result, isRepaired ? 'good' : 'plain')}</p>
       </div>
-      ${aside(dotted(severityMark(severity), location, source))} ${typedNotes(finding.notes)}
-      ${evidence(attachmentsOf(deal, { findingId: id }), deal, pictures)}
+      <div>${evidence(attachmentsOf(deal, { findingId: id }), deal, pictures)}</div>
     </article>`
   }
 

@@ -17,7 +17,7 @@ export const printoutStyles = html`<style>
   }
   @media screen and (max-width: 520px) {
     body {
-      zoom: 0.66;
+      zoom: 0.6;
     }
   }
   :root {
@@ -52,8 +52,8 @@ export const printoutStyles = html`<style>
     align-items: center;
     gap: 10pt;
     border-bottom: 2.5pt solid var(--primary);
-    padding-bottom: 9pt;
-    margin-bottom: 16pt;
+    padding-bottom: 7pt;
+    margin-bottom: 12pt;
     position: relative;
   }
   .letterhead::after {
@@ -68,15 +68,20 @@ export const printoutStyles = html`<style>
     max-width: 150pt;
     max-height: 40pt;
   }
+  .letterhead span {
+    display: block;
+    text-align: right;
+  }
   .letterhead b {
     flex: 1;
     font-size: 12pt;
   }
   footer {
     border-top: 0.75pt solid var(--rule);
-    margin-top: 18pt;
+    margin-top: 12pt;
     padding-top: 8pt;
-    font-size: 8pt;
+    font-size: 7.5pt;
+    break-before: avoid;
     break-inside: avoid;
   }
 
@@ -88,7 +93,7 @@ export const printoutStyles = html`<style>
   h2 {
     color: var(--primary-ink);
     font-size: 12pt;
-    margin: 16pt 0 5pt;
+    margin: 14pt 0 4pt;
   }
   h3 {
     font-size: 10.5pt;
@@ -212,6 +217,7 @@ export const printoutStyles = html`<style>
   }
   .steps li {
     flex: 1;
+    white-space: nowrap;
     border-top: 4pt solid var(--rule);
     padding-top: 3pt;
     color: var(--quiet);
@@ -234,7 +240,7 @@ export const printoutStyles = html`<style>
   }
   th,
   td {
-    padding: 3.5pt 8pt 3.5pt 0;
+    padding: 3pt 8pt 3pt 0;
     text-align: left;
     vertical-align: baseline;
   }
@@ -272,6 +278,17 @@ export const printoutStyles = html`<style>
   }
   article > .facts {
     margin: 5pt 0 2pt;
+  }
+  .beside {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0 12pt;
+  }
+  .beside > :first-child {
+    flex: 1 1 240pt;
+  }
+  .beside > :first-child > * + * {
+    margin-top: 2pt;
   }
   .photos {
     margin-right: -6pt;

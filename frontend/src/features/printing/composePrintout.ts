@@ -2,6 +2,7 @@ import {
   closingPackageContent,
   dealFrom,
   layOutPrintout,
+  namingTheUser,
   wallClockAt,
   type Deal,
   type Printout,
@@ -32,10 +33,11 @@ export async function composePrintout(
   const wholeTrail = { transactionId, section: null }
   const trail = await listActivity(store.db, wholeTrail, Number.MAX_SAFE_INTEGER)
   const now = wallClockAt(new Date().toISOString(), deal.workspace.timeZone)
-  const content = contentOf(deal, trail, now)
+  const sender = useDeviceSettings.getState().profile
+  const content = contentOf(...namingTheUser(deal, trail, sender), now)
   return layOutPrintout(deal, content, {
     today: now.date,
-    sender: useDeviceSettings.getState().profile,
+    sender,
     inks: paperInks(deal.workspace),
     pictures: await loadPictures(files, deal.workspace.logoKey, content.photoKeys),
   })

@@ -3,12 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { Row, RowCard, Sheet, useSheets } from '@/components/ui'
-import { useDeal } from '@/features/current-deal'
+import { useDeal, useMayEditProperty } from '@/features/current-deal'
 import { DeletePropertySheet, EditPropertySheet } from '@/features/properties'
 import { CancelDealSheet } from '@/features/stages'
 
 export function DealMenuSheet(): ReactElement {
   const { property, transaction } = useDeal()
+  const mayEditProperty = useMayEditProperty()
   const sheets = useSheets()
   function switchTo(sheet: ReactElement): void {
     sheets.closeAll()
@@ -34,7 +35,7 @@ export function DealMenuSheet(): ReactElement {
           />
         )}
         <Row
-          edits
+          disabled={!mayEditProperty}
           icon={Trash}
           tone="bad"
           title="Delete property"

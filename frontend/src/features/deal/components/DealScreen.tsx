@@ -1,7 +1,7 @@
 import { localityOf, sections } from '@deal-workspace/shared'
 import { useLocalSearchParams } from 'expo-router'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
-import FileOutput from 'lucide-react-native/icons/file-output'
+import Printer from 'lucide-react-native/icons/printer'
 import type { ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { goBack } from '@/components/navigation'
@@ -9,21 +9,23 @@ import { IconButton, Screen, ScreenHeader, Stack, useSheets } from '@/components
 import { DealProvider, useDeal } from '@/features/current-deal'
 import { GenerateSheet } from '@/features/generate'
 import { StageStepper } from '@/features/stages'
+import { PENDING_SYNC, useIsPending } from '@/features/sync'
 import { makeStyles, size, space } from '@/theme'
 import { CompanionPanel } from './CompanionPanel'
 import { DealMenuSheet } from './DealMenuSheet'
 import { SectionSwitcher } from './SectionSwitcher'
 
 function AddressHeader(): ReactElement {
-  const { property } = useDeal()
+  const { property, transaction } = useDeal()
+  const subtitle = [useIsPending(transaction.id) && PENDING_SYNC, localityOf(property)]
   const sheets = useSheets()
   return (
-    <ScreenHeader title={property.address} subtitle={localityOf(property)} onBack={() => goBack()}>
-      <IconButton
-        label="Generate"
-        icon={FileOutput}
-        onPress={() => sheets.open(<GenerateSheet />)}
-      />
+    <ScreenHeader
+      title={property.address}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
+      onBack={() => goBack()}
+    >
+      <IconButton label="Generate" icon={Printer} onPress={() => sheets.open(<GenerateSheet />)} />
       <IconButton
         label="Deal menu"
         icon={EllipsisVertical}

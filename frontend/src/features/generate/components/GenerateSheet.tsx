@@ -8,6 +8,7 @@ import FolderCheck from 'lucide-react-native/icons/folder-check'
 import type { ReactElement } from 'react'
 import { Row, RowCard, Sheet, useSheets } from '@/components/ui'
 import { sectionLooks, useDeal } from '@/features/current-deal'
+import { ExportDealButton } from '@/features/export'
 import { usePrintout } from '@/features/printing'
 import { BidRequestChoiceSheet } from './BidRequestChoiceSheet'
 import { MissingItemsSheet } from './MissingItemsSheet'
@@ -43,7 +44,7 @@ export function GenerateSheet(): ReactElement {
           icon={FolderCheck}
           tone={sectionLooks.checklist.tone}
           title="Closing package"
-          subtitle="The whole file, with offers, documents, checklists and activity"
+          subtitle="The whole file, from offer to checklists and activity"
           onPress={() =>
             missingForClosing(deal).length > 0
               ? sheets.open(<MissingItemsSheet onGenerate={printPackage} />)
@@ -51,6 +52,7 @@ export function GenerateSheet(): ReactElement {
           }
         />
       </RowCard>
+      <ExportDealButton />
     </Sheet>
   )
 }
