@@ -75,6 +75,7 @@ export async function loadSnapshot(
   scope: Scope,
   types: readonly RecordType[] = recordTypes,
 ): Promise<Snapshot> {
+  const namedIds = idsIn([scope.propertyId, ...(scope.personIds ?? [])])
   const selections = [
     ...types.map((type) =>
       rowsAsJson(
@@ -86,7 +87,7 @@ export async function loadSnapshot(
     rowsAsJson(
       'tombstone',
       ['id', 'type', 'transactionId', 'version', 'dismissed'],
-      sql`transactionId IN scoped OR type = 'holidayOverride'`,
+      sql`transactionId IN scoped OR type = 'holidayOverride' OR id IN ${namedIds}`,
     ),
   ]
   const { rows } = await sql<Record<string, string>>`
