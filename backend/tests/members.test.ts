@@ -59,9 +59,9 @@ test('a proven mailbox sees its invites and joins with no code, and another cann
 test('a code can be typed loosely, and lets in one person however many try at once', async () => {
   const { code } = await invite(newAddress())
   const typed = ` ${code.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o')} `
-  const users = [await api.signInByLink(), await api.signInByLink(), await api.signInByLink()]
+  const users = await Promise.all(Array.from({ length: 8 }, () => api.signInByLink()))
   const answers = await Promise.all(users.map((user) => join(user, typed)))
-  expect(answers.map(({ status }) => status).sort()).toEqual([200, 410, 410])
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(7).fill(410)])
 })
 
 test('a code ends when it is replaced, withdrawn or a week old', async () => {
