@@ -38,7 +38,7 @@ function fateOf(old: Deadline, before: Deal, after: Deal): Fate | undefined {
   return undefined
 }
 
-function movesBetween(before: Deal, after: Deal): DateMove[] {
+export function movesBetween(before: Deal, after: Deal): DateMove[] {
   return before.deadlines.flatMap((old) => {
     const { id: deadlineId, transactionId, title, dueDate: from } = old
     const fate = from && fateOf(old, before, after)

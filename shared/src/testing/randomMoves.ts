@@ -68,6 +68,7 @@ type Bookend =
   | 'addProperty'
   | 'deleteProperty'
   | 'assignDeal'
+  | 'copyDeal'
   | ArchiveBookend
 
 /** A random input for each action. The type makes a new action a compile error until it is here. */

@@ -1,3 +1,4 @@
+export * from './components/DateMovesSheet'
 export * from './components/DeadlinesSection'
 export * from './components/DayOffChips'
 export * from './components/NextDeadlines'
