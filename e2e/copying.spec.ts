@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test'
-import { createAccount, createSharedWorkspace, inviteAndJoin, switchWorkspace } from './steps/accounts'
-import { button, choice, openTab, sheet, startApp } from './steps/app'
+import {
+  createAccount,
+  createSharedWorkspace,
+  inviteAndJoin,
+  switchWorkspace,
+} from './steps/accounts'
+import { button, choice, fill, openTab, sheet, startApp } from './steps/app'
+import { confirmDateMoves } from './steps/deadlines'
 import { addProperty } from './steps/deals'
 import { expectPageShown } from './steps/documents'
+import { enterTerms } from './steps/terms'
 import { checkScreen } from './support/screens'
 import { expect, test } from './support/test'
 
@@ -12,18 +19,33 @@ async function chooseToCopy(page: Page, deal: RegExp) {
   await sheet(page).getByRole('checkbox', { name: deal }).click()
 }
 
-test('a deal copied from Local reaches a teammate with its files and trail', async ({ page, newDevice }) => {
+test('a deal copied from Local reaches a teammate with its files and trail', async ({
+  page,
+  newDevice,
+}) => {
   test.slow()
-  // The sample's inspection period then ends on Monday, October 12: Columbus Day in the US.
-  await startApp(page, { now: '2026-10-09T17:00:00Z' })
+  await startApp(page)
   await button(page, 'Load a sample deal').click()
   await button(page, 'Back').click()
   await addProperty(page, { address: '9 Birch Road' })
+  await enterTerms(page, { 'Acceptance date': '3/3/2025', 'Inspection days': '10' })
+  await openTab(page, 'Deadlines')
+  await button(page, /^Calendar days/).click()
+  await choice(page, 'Next business day').click()
+  await button(page, 'Save counting').click()
+  await expect(sheet(page)).toBeHidden()
   await button(page, 'Back').click()
   await openTab(page, 'Settings')
   await button(page, /^Sign in/).click()
   await createAccount(page, 'Olive Owner')
   await createSharedWorkspace(page)
+  await openTab(page, 'Settings')
+  await button(page, /^Holidays/).click()
+  await button(page, 'Add holiday').click()
+  await fill(sheet(page), { Name: 'Office closed', Date: '3/13/2025' })
+  await button(page, 'Save holiday').click()
+  await expect(page.getByRole('checkbox', { name: 'Office closed' })).toBeChecked()
+  await button(page, 'Close').click()
   await switchWorkspace(page, 'Local')
   await chooseToCopy(page, /Dana Ruiz/)
   await checkScreen(page, 'copy-choose')
@@ -34,6 +56,7 @@ test('a deal copied from Local reaches a teammate with its files and trail', asy
   await chooseToCopy(page, /Dana Ruiz/)
   await button(page, 'Choose all shown').click()
   await button(page, 'Copy 2 deals').click()
+  await confirmDateMoves(page, 'Thu Mar 13 → Fri Mar 14')
   await expect(sheet(page).getByText('Already there')).toBeVisible()
   await expect(page.getByRole('dialog', { name: '1 deal copied' })).toBeVisible()
   await checkScreen(page, 'copy-report')

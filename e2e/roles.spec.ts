@@ -53,11 +53,13 @@ async function startWithSample(owner: Page) {
   await expect(button(owner, 'Stage: Inspection')).toBeVisible()
 }
 
-test('a viewer can read and export a deal, and edit nothing', async ({ page: owner, newDevice }) => {
+test('a viewer can read and export a deal, and edit nothing', async ({
+  page: owner,
+  newDevice,
+}) => {
   test.slow()
   await startWithSample(owner)
-  await openTab(owner, 'Terms')
-  await logOffer(owner, {})
+  await logOffer(owner, 'Amendment', { Price: '409000' })
   await button(owner, 'Back').click()
   const page = await newDevice()
   await inviteAndJoin(owner, page, 'Vic Viewer', 'Viewer')
@@ -70,7 +72,12 @@ test('a viewer can read and export a deal, and edit nothing', async ({ page: own
 
   const deadlines = '\\w+ contingency|Closing'
   const people = '(\\w\\w|Call) (Dana Ruiz|Priya Shah)'
-  await expectSection(page, 'Overview', 'Add another deal', `Electrical|See all|${deadlines}|${people}`)
+  await expectSection(
+    page,
+    'Overview',
+    'Add another deal',
+    `Electrical|See all|${deadlines}|${people}`,
+  )
   await expectSheet(page, /^Deal menu$/, 'Edit property')
 
   await openTab(page, 'Terms')
@@ -86,7 +93,12 @@ test('a viewer can read and export a deal, and edit nothing', async ({ page: own
 
   const steps = '2 bids|Repair'
   const filters = 'All|Safety|Major|Minor|Filter'
-  await expectSection(page, 'Inspection', 'Add finding', `${findings}|${steps}|${filters}|Open page`)
+  await expectSection(
+    page,
+    'Inspection',
+    'Add finding',
+    `${findings}|${steps}|${filters}|Open page`,
+  )
   await expectSheet(page, /^Slow drain/, /^Edit/, 'Page 4')
 
   const bidders = 'Omar Haddad|Mei Tanaka'
@@ -105,7 +117,11 @@ test('a viewer can read and export a deal, and edit nothing', async ({ page: own
   await expectSheet(page, /^Utilities are on/, /^Edit/)
 
   await openTab(page, 'Activity')
-  await expect(section(page).getByText(/^Olive Owner/).first()).toBeVisible()
+  await expect(
+    section(page)
+      .getByText(/^Olive Owner/)
+      .first(),
+  ).toBeVisible()
 
   await button(page, 'Generate').click()
   await expect(button(page, 'Export deal file')).toBeEnabled()
@@ -140,7 +156,7 @@ test('an agent edits a deal once it is assigned to them', async ({ page: owner, 
   test.slow()
   await startWithSample(owner)
   await button(owner, 'Add another deal').click()
-  await button(sheet(owner), /^(Add|Start|Save)/).click()
+  await button(owner, 'Start deal').click()
   await expect(button(owner, 'Stage: Offer')).toBeVisible()
   await owner.goto('/')
   const page = await newDevice()

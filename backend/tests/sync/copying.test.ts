@@ -105,7 +105,10 @@ it('copies a deal again after the team deleted it and its client', async () => {
   const { ana, ben, local, copy } = await setUp()
   const details = { name: 'Dana', role: 'buyer', company: null, email: null, phone: null } as const
   const { id: personId } = await local.run(shared.addPerson, details)
-  const transactionId = await local.run(shared.addProperty, { ...plainProperty, clientId: personId })
+  const transactionId = await local.run(shared.addProperty, {
+    ...plainProperty,
+    clientId: personId,
+  })
   await copy(transactionId, ana)
   const { id: propertyId, address } = (await ana.deal(transactionId)).property
   await ana.run(shared.deleteProperty, { propertyId, typedAddress: address })

@@ -19,7 +19,11 @@ export interface CopyOrder {
 export type CopiedDeal = { id: string; address: string } & (CopyResult | { problem: string })
 
 /** The dates that would move. A deal that would be refused is left for the copy to report. */
-export async function previewCopy({ source, target, transactionIds }: CopyOrder): Promise<DateMove[]> {
+export async function previewCopy({
+  source,
+  target,
+  transactionIds,
+}: CopyOrder): Promise<DateMove[]> {
   const moves: DateMove[] = []
   for (const id of transactionIds) {
     const outcome = await target.store.preview(copyDeal, await readDealCopy(source.store.db, id))

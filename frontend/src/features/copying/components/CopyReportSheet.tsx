@@ -7,7 +7,9 @@ import { copyDeals, type CopiedDeal, type CopyOrder } from '../copyDeals'
 function DealRow({ deal }: { deal: CopiedDeal }): ReactElement {
   const title = deal.address
   if ('problem' in deal) {
-    return <Row title={title} subtitle={deal.problem} badge={<Chip tone="bad" label="Not copied" />} />
+    return (
+      <Row title={title} subtitle={deal.problem} badge={<Chip tone="bad" label="Not copied" />} />
+    )
   }
   if (deal.wasThere) return <Row title={title} badge={<Chip label="Already there" />} />
   const moved = deal.moves.length

@@ -88,7 +88,10 @@ export function CopySheet(): ReactElement {
       <Field label="Copy to" hint="Local keeps its own copy. Later edits do not pass between them.">
         <Choices
           label="Copy to"
-          choices={targets.map(({ open, workspace }) => ({ value: open.key, label: workspace.name }))}
+          choices={targets.map(({ open, workspace }) => ({
+            value: open.key,
+            label: workspace.name,
+          }))}
           value={target.open.key}
           onChange={setTargetKey}
         />

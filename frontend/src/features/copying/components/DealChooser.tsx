@@ -62,7 +62,9 @@ export function DealChooser({ chosenIds, onChange }: DealChooserProps): ReactEle
           )
         }
       </Loaded>
-      {shownIds.length === MOST_SHOWN && <Text variant="small">Search to find any other deal.</Text>}
+      {shownIds.length === MOST_SHOWN && (
+        <Text variant="small">Search to find any other deal.</Text>
+      )}
     </Group>
   )
 }

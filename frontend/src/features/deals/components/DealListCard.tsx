@@ -13,6 +13,7 @@ import { routes } from '@/components/navigation'
 import { DueChip } from '@/components/DueChip'
 import { Card, Icon, Inline, Stack, Text } from '@/components/ui'
 import { StageChip } from '@/features/stages'
+import { PendingSync } from '@/features/sync'
 import { makeStyles, size, space } from '@/theme'
 
 interface DealListCardProps {
@@ -36,7 +37,10 @@ export const DealListCard = memo(function DealListCard({
   return (
     <Card onPress={() => router.navigate(routes.deal(card.transactionId))}>
       <Inline spread wrap>
-        <StageChip stage={card.stage} />
+        <Inline wrap>
+          <StageChip stage={card.stage} />
+          <PendingSync id={card.transactionId} />
+        </Inline>
         {card.priceCents ? (
           <Text variant="strong">{formatMoney(card.priceCents, country)}</Text>
         ) : null}

@@ -26,6 +26,7 @@ import { countDealsByStage, listDealCards, type DealFilter } from '@/database'
 import { SwitchWorkspaceButton } from '@/features/account'
 import { EditsNeed } from '@/features/permissions'
 import { NewPropertySheet } from '@/features/properties'
+import { SyncButton } from '@/features/sync'
 import { useGrowingList, useNow, useRead, useWorkspace } from '@/features/workspace'
 import { DealListCard } from './DealListCard'
 import { NoDealsYet } from './NoDealsYet'
@@ -130,6 +131,7 @@ export function DealsScreen(): ReactElement {
         subtitle={workspace.kind === 'shared' ? workspace.name : undefined}
       >
         <SwitchWorkspaceButton />
+        <SyncButton />
       </ScreenHeader>
       <EditsNeed rule={mayEdit}>
         <Loaded query={counts}>

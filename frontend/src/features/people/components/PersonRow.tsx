@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { IconButton, Inline, Stack, Tappable, Text } from '@/components/ui'
+import { PendingSync } from '@/features/sync'
 import { space } from '@/theme'
 import { openContactLink } from '../openContactLink'
 import { Avatar } from './Avatar'
@@ -28,6 +29,7 @@ export function PersonRow({ person, part, note, onPress, children }: PersonRowPr
           {[part ?? personRoleLabels[person.role], person.company].filter(Boolean).join(' · ')}
         </Text>
         {note ? <Text variant="small">{note}</Text> : null}
+        <PendingSync alone id={person.id} />
       </Stack>
     </>
   )
