@@ -14,11 +14,13 @@ import {
   Text,
 } from '@/components/ui'
 import { AccountSettings } from '@/features/account'
-import { SyncSettings } from '@/features/sync'
+import { BackupSettings } from '@/features/backup'
 import { BrandingSettings } from '@/features/branding'
+import { CopyToWorkspaceRow } from '@/features/copying'
 import { sectionLooks } from '@/features/current-deal'
 import { ProfileSettings } from '@/features/profile'
 import { RegionSettings } from '@/features/region'
+import { SyncSettings } from '@/features/sync'
 import { useDeviceSettings, type NavStyle, type ThemeChoice } from '@/stores/deviceSettings'
 
 const navStyleLabels: Record<NavStyle, string> = {
@@ -38,6 +40,7 @@ export function SettingsScreen(): ReactElement {
         <ProfileSettings />
         <RegionSettings />
         <BrandingSettings />
+        <BackupSettings />
         <Group title="Moving between sections">
           <Choices
             label="Navigation style"
@@ -63,6 +66,7 @@ export function SettingsScreen(): ReactElement {
               onPress={() => router.navigate(routes.workspaceActivity)}
             />
           </RowCard>
+          <CopyToWorkspaceRow />
         </Group>
         <Group title="Disclaimer">
           {fullDisclaimer.map((point) => (
