@@ -27,7 +27,7 @@ async function enlargePool(needed: number): Promise<number> {
   return size
 }
 
-/** Call it before opening a database. Where the running pool is full, the page reloads. */
+/** Call it before opening a database. Where the running pool is full, the app starts afresh. */
 export async function reservePoolFiles(fileName: string): Promise<void> {
   const names = [...new Set([...storedNames(), fileName])]
   storeNames(names)
@@ -35,7 +35,7 @@ export async function reservePoolFiles(fileName: string): Promise<void> {
   filesAtStart ??=
     needed < DEFAULT_FILES ? DEFAULT_FILES : await enlargePool(needed + FILES_PER_DATABASE)
   if (needed <= filesAtStart) return
-  window.location.reload()
+  window.location.replace('/')
   await new Promise<never>(() => undefined)
 }
 

@@ -72,7 +72,10 @@ export function apiFor(holder: Holder): Api {
     onAccepted: () => void refreshIfOld(api, holder),
     async onRefused(authorization) {
       // A late answer to an earlier token says nothing of the present one.
-      if (current && authorization === bearer(current)) await expire()
+      const isCurrent = (): boolean => current !== null && authorization === bearer(current)
+      // Another browser tab may have stored a newer one.
+      if (isCurrent()) await loadCredential()
+      if (isCurrent()) await expire()
     },
   })
   return api

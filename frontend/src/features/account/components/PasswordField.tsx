@@ -21,7 +21,7 @@ export function PasswordField<Typed extends FieldValues, Values>({
       hint={
         isNew
           ? `At least ${MIN_PASSWORD_LENGTH} characters.`
-          : 'Forgot it? Sign in by email link, then set a new one.'
+          : 'Forgot it? Sign in by email link instead.'
       }
       after={
         <IconButton

@@ -107,7 +107,7 @@ export function SignInScreen({ onBack, onSignedIn }: SignInScreenProps): ReactEl
             control={control}
             name="server"
             label="Server address"
-            hint="Your brokerage runs the server. An invite names it."
+            hint="Your brokerage or your invite gives this."
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}

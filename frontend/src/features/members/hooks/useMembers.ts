@@ -1,5 +1,6 @@
 import type { MemberListing } from '@deal-workspace/shared'
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useSyncNow } from '@/features/sync'
 import { useOpenWorkspace, useTeammates } from '@/features/workspace'
 import type { WorkspaceLink } from '@/services/api'
 
@@ -31,5 +32,9 @@ export function useMembers({ api, workspaceId }: WorkspaceLink): Members {
 /** Call it after a change to the members, which the list and this device's roles then follow. */
 export function useMembersChanged(): () => Promise<void> {
   const client = useQueryClient()
-  return () => client.invalidateQueries({ queryKey: [MEMBERS_KEY] })
+  const syncNow = useSyncNow()
+  return () => {
+    void syncNow()
+    return client.invalidateQueries({ queryKey: [MEMBERS_KEY] })
+  }
 }
