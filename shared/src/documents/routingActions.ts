@@ -4,13 +4,10 @@ import { refuse } from '../actions/refusal'
 import type { Deal, SignatureStep } from '../records'
 import type { OnDocument } from './actions'
 import { statusFromSteps, stepsOf } from './routing'
+import { renumber } from './rules'
 
 interface OnStep {
   stepId: string
-}
-
-function renumber(draft: Draft, steps: readonly SignatureStep[]): void {
-  steps.forEach(({ id }, index) => draft.update('signatureStep', id, { position: index + 1 }))
 }
 
 /** A status that was set by hand stands until the steps say something new. Void always stands. */
@@ -62,6 +59,5 @@ export const moveSigner = dealAction(
 export const removeSigner = dealAction((draft, deal, { stepId }: OnStep) => {
   const { documentId } = draft.get('signatureStep', stepId)
   draft.remove('signatureStep', stepId)
-  renumber(draft, stepsOf(draft.deal(deal.transaction.id), documentId))
   followSteps(draft, deal, documentId)
 })

@@ -4,6 +4,14 @@ import { bidsOn } from './comparison'
 import { creditOffers } from './credits'
 
 export const inspectionRules: DealRules = {
+  // A teammate can record a bid while an approval is given or withdrawn.
+  regenerate(draft, { bids }) {
+    const approved = bids.filter(({ status }) => status === 'approved')
+    for (const bid of bids.filter(({ status }) => status !== 'approved')) {
+      const isSettled = approved.some(({ bidRequestId }) => bidRequestId === bid.bidRequestId)
+      draft.update('bid', bid.id, { status: isSettled ? 'rejected' : 'received' })
+    }
+  },
   check(deal) {
     for (const { outcome, creditCents } of deal.findings) {
       if (outcome === 'credit' ? !creditCents : creditCents !== null)

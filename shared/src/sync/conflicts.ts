@@ -9,15 +9,18 @@ import { NO_ACTION, type PushedRow, type RecordItem } from './protocol'
  */
 export type Standing = 'follows' | 'agrees' | 'wins' | 'loses'
 
+export function differingFields(type: RecordType, left: AnyRecord, right: AnyRecord): string[] {
+  return Object.keys(recordKinds[type].schema.shape).filter(
+    (field) => field !== 'version' && !isSameValue(fieldOf(left, field), fieldOf(right, field)),
+  )
+}
+
 export function haveSameValues(
   type: RecordType,
   left: AnyRecord | null,
   right: AnyRecord | null,
 ): boolean {
-  if (!left || !right) return left === right
-  return Object.keys(recordKinds[type].schema.shape).every(
-    (field) => field === 'version' || isSameValue(fieldOf(left, field), fieldOf(right, field)),
-  )
+  return left && right ? differingFields(type, left, right).length === 0 : left === right
 }
 
 export function standingOf(row: PushedRow, current: RecordItem | undefined): Standing {

@@ -2,18 +2,22 @@ import { refuse } from '../actions/refusal'
 import { runAction } from '../actions/runAction'
 import type { Action, ActionContext, Applied } from '../actions/types'
 import {
+  dealFrom,
   dealRecordTypes,
   linkedIds,
   linkFields,
   recordKinds,
   type AnyRecord,
+  type Deal,
   type RecordSet,
   type Workspace,
 } from '../records'
+import { checkClashes, checkStep } from './clashes'
 import type { PushedRow } from './protocol'
 import type { ServerCopy } from './serverCopy'
 
 const ADDED_MEANWHILE = 'A teammate had added something that depends on it.'
+const DEAL_GONE = 'Its deal is no longer there.'
 
 const followTheRules: Action<null> = { scope: () => ({}), apply: () => undefined }
 
@@ -56,13 +60,21 @@ function checkLinks(records: RecordSet, deletedIds: ReadonlySet<string>): void {
   }
 }
 
+/** What an action has done to one deal on the server. */
+export interface Merge {
+  id: string
+  before: Deal | undefined
+  deletedIds: ReadonlySet<string>
+  /** False for an offer to a restored server, which sums up many actions. */
+  isOneStep: boolean
+}
+
 /**
  * Checks a deal as an action and a teammate's changes leave it together. Returns what the rules
  * regenerate in it, such as a deadline that was counted from terms that have since changed.
  */
 export function settleMerged(
-  transactionId: string,
-  deletedIds: ReadonlySet<string>,
+  { id: transactionId, before, deletedIds, isOneStep }: Merge,
   copy: ServerCopy,
   context: ActionContext,
 ): Pick<Applied<void>, 'changes' | 'entries'> {
@@ -70,11 +82,14 @@ export function settleMerged(
   const { records } = snapshot
   if (records.transaction.length === 0) {
     if (dealRecordTypes.some((type) => records[type].length > 0))
-      refuse(deletedIds.has(transactionId) ? ADDED_MEANWHILE : 'Its deal is no longer there.')
+      refuse(deletedIds.has(transactionId) ? ADDED_MEANWHILE : DEAL_GONE)
     return { changes: [], entries: [] }
   }
   checkLinks(records, deletedIds)
-  if (records.terms.length !== 1) refuse('A deal has one set of terms.')
+  if (records.terms.length > 1) refuse('A deal has one set of terms.')
+  const after = dealFrom(records) ?? refuse(DEAL_GONE)
+  if (before) checkClashes({ before, after })
+  if (before && isOneStep) checkStep({ before, after })
 
   // The rules follow whoever pushed, even into a deal that is not theirs.
   const actor = { ...context.actor, role: 'owner' } as const
@@ -89,6 +104,6 @@ export function checkProperties(propertyIds: readonly string[], copy: ServerCopy
     const hasDeal = copy
       .dealsDependingOn(id)
       .some((dealId) => copy.find('transaction', dealId)?.propertyId === id)
-    if (copy.find('property', id) && !hasDeal) refuse('Its deal is no longer there.')
+    if (copy.find('property', id) && !hasDeal) refuse(DEAL_GONE)
   }
 }

@@ -2,7 +2,8 @@ import type { ActionContext } from '../actions/types'
 import type { ActivityEntry } from '../records'
 import type { PushedAction, PushedRow } from './protocol'
 
-const LOOSE_ENTRIES_PER_ACTION = 500
+const ENTRIES_PER_ACTION = 500
+const NOTE = 'Sent again from this device, after the server was restored from a backup'
 
 /** A device's row that a restored server does not know. */
 export interface UnknownRow extends PushedRow {
@@ -10,9 +11,17 @@ export interface UnknownRow extends PushedRow {
   isNewer: boolean
 }
 
-interface Offer {
-  rows: PushedRow[]
-  entries: ActivityEntry[]
+/** What a device holds and a restored server does not. */
+export interface Unknown {
+  rows: readonly UnknownRow[]
+  entries: readonly ActivityEntry[]
+  /** The queued actions that the server had not accepted. */
+  unconfirmedIds: ReadonlySet<string>
+  propertyOfDeal: ReadonlyMap<string, string>
+}
+
+export function isOfferNote({ detail, importedBy }: ActivityEntry): boolean {
+  return detail === NOTE && importedBy === null
 }
 
 /** The entry that every action needs, saying where its rows came from. */
@@ -30,63 +39,68 @@ function noteOf(row: PushedRow, id: string, { actor, now, newId }: ActionContext
     targetId: row.transactionId ?? row.id,
     targetLabel: '',
     section: 'overview',
-    detail: 'Sent again from this device, after the server was restored from a backup',
+    detail: NOTE,
     at: now,
     importedBy: null,
     fileKey: null,
   }
 }
 
-/**
- * Groups what a restored server lacks into actions that can each stand alone: people and settings
- * first, then each deal whole, then deleted people, then rows that lose.
- */
-export function offersFor(
-  unknown: readonly UnknownRow[],
-  entries: readonly ActivityEntry[],
-  propertyOfDeal: ReadonlyMap<string, string>,
-  context: ActionContext,
-): PushedAction[] {
-  const newer = unknown.filter(({ isNewer }) => isNewer)
+function grouped<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>()
+  for (const item of items) {
+    const key = keyOf(item)
+    if (!groups.has(key)) groups.set(key, [])
+    groups.get(key)?.push(item)
+  }
+  return groups
+}
+
+/** People and settings first, then each deal whole, then deleted people, then rows that lose. */
+function rowGroups({ rows, propertyOfDeal }: Unknown): PushedRow[][] {
+  const newer = rows.filter(({ isNewer }) => isNewer)
   const propertyIds = new Set(newer.filter(({ type }) => type === 'property').map(({ id }) => id))
-  const deals = new Map<string, Offer>()
-
-  /** A property comes and goes together with its deals. */
-  function offerOf(id: string): Offer {
-    const propertyId = propertyOfDeal.get(id)
-    const key = propertyId && propertyIds.has(propertyId) ? propertyId : id
-    if (!deals.has(key)) deals.set(key, { rows: [], entries: [] })
-    return deals.get(key) as Offer
-  }
-
-  const first: PushedRow[] = []
-  const last: PushedRow[] = []
-  for (const row of newer) {
-    if (row.transactionId || row.type === 'property')
-      offerOf(row.transactionId ?? row.id).rows.push(row)
-    else (row.type === 'person' && !row.record ? last : first).push(row)
-  }
-  const loose: Offer[] = []
-  for (const entry of entries) {
-    if (
-      !entry.transactionId &&
-      (loose.at(-1)?.entries.length ?? Infinity) >= LOOSE_ENTRIES_PER_ACTION
-    )
-      loose.push({ rows: [], entries: [] })
-    const offer = entry.transactionId ? offerOf(entry.transactionId) : loose.at(-1)
-    offer?.entries.push({ ...entry, importedBy: context.actor.name })
-  }
-
-  const alone = (row: PushedRow): Offer => ({ rows: [row], entries: [] })
-  return [
-    ...first.map(alone),
-    ...deals.values(),
-    ...last.map(alone),
-    ...unknown.filter(({ isNewer }) => !isNewer).map(alone),
-    ...loose,
-  ].map(({ rows, entries: imported }) => {
-    const id = context.newId()
-    const named = rows.find(({ transactionId }) => transactionId) ?? rows[0]
-    return { id, rows, entries: [...imported, ...(named ? [noteOf(named, id, context)] : [])] }
+  const parts = grouped(newer, ({ type, transactionId, record }) => {
+    if (transactionId || type === 'property') return 'deals'
+    return type === 'person' && !record ? 'last' : 'first'
   })
+  // A property comes and goes together with its deals.
+  const deals = grouped(parts.get('deals') ?? [], ({ id, transactionId }) => {
+    const propertyId = propertyOfDeal.get(transactionId ?? id)
+    return propertyId && propertyIds.has(propertyId) ? propertyId : (transactionId ?? id)
+  })
+  const alone = (some: readonly PushedRow[] = []): PushedRow[][] => some.map((row) => [row])
+  return [
+    ...alone(parts.get('first')),
+    ...deals.values(),
+    ...alone(parts.get('last')),
+    ...alone(rows.filter(({ isNewer }) => !isNewer)),
+  ]
+}
+
+/**
+ * Groups what a restored server lacks into actions that can each stand alone. Rows go with their
+ * entries. The trail that the server once had follows by itself, so that it outlives a refusal.
+ */
+export function offersFor(unknown: Unknown, context: ActionContext): PushedAction[] {
+  const entries = unknown.entries.map((entry) => ({ ...entry, importedBy: context.actor.name }))
+  const places = new Map(entries.map(({ id }, place) => [id, place]))
+  const placeOf = ({ id }: ActivityEntry): number => places.get(id) ?? 0
+  const byTarget = grouped(entries, ({ targetId }) => targetId)
+
+  const offers = rowGroups(unknown).map((rows) => {
+    const id = context.newId()
+    const named = rows.find(({ transactionId }) => transactionId) ?? (rows[0] as PushedRow)
+    const told = rows.flatMap((row) => byTarget.get(row.id) ?? [])
+    told.sort((left, right) => placeOf(left) - placeOf(right))
+    return { id, rows, entries: [...told, noteOf(named, id, context)] }
+  })
+  const history = grouped(
+    entries.filter(({ actionId }) => !unknown.unconfirmedIds.has(actionId)),
+    (entry) => entry.transactionId ?? Math.floor(placeOf(entry) / ENTRIES_PER_ACTION),
+  )
+  return [
+    ...offers,
+    ...[...history.values()].map((trail) => ({ id: context.newId(), rows: [], entries: trail })),
+  ]
 }

@@ -1,3 +1,4 @@
+import { isSameValue } from '../actions/draft'
 import type { ActionContext } from '../actions/types'
 import { fieldChanges, type FieldChange } from '../activity/describeChange'
 import { assigneeName } from '../deals/assignment'
@@ -7,6 +8,7 @@ import {
   wordingFrom,
   type ActivityEntry,
   type AnyRecord,
+  type Offer,
   type RecordKind,
   type RecordOf,
   type RecordType,
@@ -34,13 +36,26 @@ function assignmentChange({ type, loser, winner }: Loss, teammates: Teammate[]):
   return [{ field: 'assignedUserId', name: 'Assigned to', from: name(from), to: name(to) }]
 }
 
+/** An offer's terms are one field, which its own wording leaves to a note. */
+function offeredTerms({ type, loser, winner }: Loss, wording: Wording): string[] {
+  const [kept, lost] = [winner, loser].map((offer) => (offer as Offer | null)?.proposed)
+  if (type !== 'offer' || !lost || isSameValue(kept, lost)) return []
+  return fieldChanges('terms', null, lost, wording).map(({ name, to }) => `${name}: ${to}`)
+}
+
 function losingValues(loss: Loss, wording: Wording, teammates: Teammate[]): string[] {
   const { type, loser, winner } = loss
   if (!loser) return ['Its deletion was not kept']
-  return [...fieldChanges(type, winner, loser, wording), ...assignmentChange(loss, teammates)].map(
-    ({ name, from, to }) =>
+  const changes = [
+    ...fieldChanges(type, winner, loser, wording),
+    ...assignmentChange(loss, teammates),
+  ]
+  return [
+    ...changes.map(({ name, from, to }) =>
       winner ? `${name}: ${to ?? 'blank'} (kept: ${from ?? 'blank'})` : `${name}: ${to}`,
-  )
+    ),
+    ...offeredTerms(loss, wording),
+  ]
 }
 
 /** Deleting a deal deletes all that is in it, which needs no entry of its own. */

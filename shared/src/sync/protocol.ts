@@ -68,12 +68,21 @@ export const pushRequestSchema = syncRequestSchema.extend({
 })
 export type PushRequest = z.infer<typeof pushRequestSchema>
 
+/** The fields of a record that still hold what one action gave them. */
+export interface FieldEdit {
+  actionId: string
+  version: number
+  fields: string[]
+}
+
 /** A record, or its tombstone, as the server holds it. */
 export interface RecordItem extends Tombstone {
   record: AnyRecord | null
   writtenBy: string
   /** Where it came in the order of creation, so that every device lists records alike. */
   born: number
+  /** Oldest first. Left out until the record is edited. */
+  edits?: FieldEdit[]
 }
 
 export interface EntryItem {
@@ -119,6 +128,8 @@ export interface Receipt extends Verdict {
   id: string
   actorId: string
   actorName: string
+  /** For each record that already held the action's values, the action that had written them. */
+  agreedWith?: Record<string, string>
 }
 
 export interface ActionAnswer extends Verdict {

@@ -1,9 +1,11 @@
 import { Refusal, refusalOf, refuse } from '../actions/refusal'
 import type { ActionContext, Tombstone } from '../actions/types'
-import { fileKeysOf, type ActivityEntry, type AnyRecord } from '../records'
+import { dealFrom, fileKeysOf, type ActivityEntry, type AnyRecord } from '../records'
 import { authorise } from './authorise'
 import { standingOf } from './conflicts'
-import { affectedDeals, checkProperties, settleMerged } from './mergedDeals'
+import { editsAfter, lossesTo } from './fieldEdits'
+import { affectedDeals, checkProperties, settleMerged, type Merge } from './mergedDeals'
+import { isOfferNote } from './offers'
 import { overwrittenEntries, type Loss } from './overwritten'
 import {
   NO_ACTION,
@@ -19,6 +21,8 @@ import { outsideLinkOf, type Held } from './serverCopy'
 const TEAMMATE_WON = 'A teammate changed the same record.'
 const FOLLOWED_A_REFUSAL = 'It followed from a change that was not kept.'
 const RECOUNTED = 'Brought into line with a teammate’s change'
+
+type Ruling = Verdict & Pick<Receipt, 'agreedWith'>
 
 /** Judges a push's actions in order, each whole, and collects what the server must store. */
 export class PushJudge {
@@ -45,15 +49,26 @@ export class PushJudge {
     const earlier = this.held.receipts.get(id)
     if (earlier) return earlier
     const { actor } = this.context
-    const verdict: Verdict =
-      action instanceof Refusal ? { status: 409, message: action.message } : this.decide(action)
+    const verdict: Ruling =
+      action instanceof Refusal
+        ? { status: 409, message: action.message }
+        : this.decide(this.rebased(action))
     const receipt = { ...verdict, id, actorId: actor.id, actorName: actor.name }
     this.held.receipts.set(id, receipt)
     this.receipts.push(receipt)
     return verdict
   }
 
-  private decide(action: PushedAction): Verdict {
+  /** A row that was built on one that agreed is built on the server's copy. */
+  private rebased(action: PushedAction): PushedAction {
+    const rows = action.rows.map((row) => {
+      const base = this.held.receipts.get(row.base)?.agreedWith?.[row.id]
+      return base ? { ...row, base } : row
+    })
+    return { ...action, rows }
+  }
+
+  private decide(action: PushedAction): Ruling {
     const { copy, receipts, entryIds } = this.held
     const followsRefusal = action.rows.some(({ base }) => (receipts.get(base)?.status ?? 200) > 200)
     const losers = new Set(
@@ -71,21 +86,25 @@ export class PushJudge {
     )
     if (forbidden) return { status: 403, message: forbidden.message }
 
-    const lost = refusalOf(() => {
+    const agreedWith = refusalOf(() => {
       if (followsRefusal) refuse(FOLLOWED_A_REFUSAL)
       if (losers.size > 0) refuse(TEAMMATE_WON)
-      this.apply(action)
+      return this.apply(action)
     })
-    if (!lost) return { status: 200, message: null }
+    if (!(agreedWith instanceof Refusal)) return { status: 200, message: null, agreedWith }
+    const { message } = agreedWith
     copy.rollBack()
-    this.logRefusal(action, lost.message)
-    return { status: 409, message: lost.message }
+    this.logRefusal(action, message)
+    return { status: 409, message }
   }
 
-  private apply(action: PushedAction): void {
+  private apply(action: PushedAction): Receipt['agreedWith'] {
     const { copy, receipts } = this.held
     const { rows } = action
-    const deals = affectedDeals(rows, copy)
+    const deals = [...affectedDeals(rows, copy)].map((id) => ({
+      id,
+      before: dealFrom(copy.snapshotOf(id).records),
+    }))
     const deletedIds = new Set(rows.filter(({ record }) => !record).map(({ id }) => id))
     const propertyIds = rows.flatMap(({ type, id }) => {
       const current = type === 'transaction' && copy.item(id)
@@ -93,30 +112,34 @@ export class PushJudge {
     })
 
     const losses: Loss[] = []
+    let agreedWith: Receipt['agreedWith']
     for (const row of rows) {
       const current = copy.item(row.id)
       const standing = standingOf(row, current)
-      const lostBy = current && standing === 'wins' && receipts.get(current.writtenBy)
-      if (lostBy) losses.push({ ...row, loser: current.record, winner: row.record, lostBy })
-      // A row that agrees is sent out again, since the device takes back all that it queued.
-      if (current && standing === 'agrees') copy.put(current)
-      else this.put(row, row.record, action.id)
+      if (current && standing === 'wins') losses.push(...lossesTo(row, current, receipts))
+      if (current && standing === 'agrees') {
+        // It is sent out again, since the device takes back all that it queued.
+        copy.put(current)
+        ;(agreedWith ??= {})[row.id] = current.writtenBy
+      } else this.put(row, row.record, action.id)
     }
 
     checkProperties(propertyIds, copy)
-    const recounted = [...deals].flatMap((id) => this.regenerate(id, deletedIds))
+    const isOneStep = !action.entries.some(isOfferNote)
+    const recounted = deals.flatMap((deal) => this.regenerate({ ...deal, deletedIds, isOneStep }))
     for (const item of copy.commit()) this.records.set(item.id, item)
     this.addEntries([
       ...action.entries.map((entry) => this.signed(entry)),
       ...recounted,
       ...overwrittenEntries(losses, TEAMMATE_WON, action, this.held, this.context),
     ])
+    return agreedWith
   }
 
   /** What the rules regenerate keeps its last writer, so that it conflicts with nobody's edit. */
-  private regenerate(transactionId: string, deletedIds: Set<string>): ActivityEntry[] {
+  private regenerate(merge: Merge): ActivityEntry[] {
     const { copy } = this.held
-    const { changes, entries } = settleMerged(transactionId, deletedIds, copy, this.context)
+    const { changes, entries } = settleMerged(merge, copy, this.context)
     for (const change of changes)
       this.put(change, change.after, copy.item(change.id)?.writtenBy ?? NO_ACTION)
     return entries.map((entry) => ({ ...entry, detail: `${entry.detail}\n${RECOUNTED}`.trim() }))
@@ -127,7 +150,7 @@ export class PushJudge {
     const current = this.held.copy.item(id)
     const version = Math.max(row.version, (current?.version ?? 0) + 1)
     const isNew = !current || (record !== null && current.record === null)
-    this.held.copy.put({
+    const item: RecordItem = {
       type,
       id,
       transactionId,
@@ -136,7 +159,10 @@ export class PushJudge {
       writtenBy,
       born: isNew ? this.nextNumber() : current.born,
       record: record && { ...record, version },
-    })
+    }
+    const isByTheRules = current?.writtenBy === writtenBy
+    item.edits = isByTheRules ? current.edits : current && editsAfter(current, item)
+    this.held.copy.put(item)
   }
 
   private logRefusal(action: PushedAction, reason: string): void {

@@ -55,7 +55,10 @@ export async function loadHeld(feed: FeedRepository, pushed: readonly ReadAction
   const receipts = await feed.receipts([
     ...pushed.map(({ id }) => id),
     ...rows.map(({ base }) => base),
-    ...current.map(({ writtenBy }) => writtenBy),
+    ...current.flatMap(({ writtenBy, edits = [] }) => [
+      writtenBy,
+      ...edits.map(({ actionId }) => actionId),
+    ]),
   ])
   const entryKey = (id: string): string => feedKeyOf({ type: 'activityEntry', id })
   const entryKeys = await feed.heldKeys(entries.map(({ id }) => entryKey(id)))

@@ -1,5 +1,6 @@
 import {
   fileKeysOf,
+  isOfferNote,
   reasonOf,
   type ActivityEntry,
   type FeedItem,
@@ -20,7 +21,7 @@ async function keep(trx: Database, changes: readonly LostChange[]): Promise<void
 }
 
 /** Keeps what the user must be told of each refused action, with any file that it would have added. */
-export async function noteRefusedActions(trx: Database): Promise<void> {
+export async function noteRefusedActions(trx: Database, userId: string): Promise<void> {
   const refused = await trx
     .selectFrom('queuedAction')
     .select(['id', 'status', 'message', 'body'])
@@ -30,7 +31,11 @@ export async function noteRefusedActions(trx: Database): Promise<void> {
 
   for (const { id, status, message, body } of refused) {
     const { rows, entries } = JSON.parse(body) as PushedAction
-    const own = entries.filter(({ importedBy }) => importedBy === null)
+    // An offer to a restored server holds teammates' changes too, which are theirs to offer again.
+    const own = entries.some(isOfferNote)
+      ? entries.filter((entry) => entry.actorId === userId && !isOfferNote(entry))
+      : entries.filter(({ importedBy }) => importedBy === null)
+    if (own.length === 0) continue
     const lost = {
       status: status as 403 | 409,
       reason: message ?? '',

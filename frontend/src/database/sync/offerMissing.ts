@@ -1,4 +1,5 @@
 import {
+  isOfferNote,
   NO_ACTION,
   offersFor,
   recordTypes,
@@ -43,15 +44,25 @@ async function indexServerItems(trx: Database, items: readonly FeedItem[]): Prom
   await upsertRows(
     trx,
     'serverEntry',
-    entries.map(({ id, record }) => ({ id, actionId: record.actionId })),
+    entries.map(({ id, record }) => ({
+      id,
+      actionId: record.actionId,
+      changedId: record.action === 'overwritten' || isOfferNote(record) ? null : record.targetId,
+    })),
   )
 }
 
-/** Rows that the server lacks, holds an older copy of, or changed without having seen this one. */
+/**
+ * Rows that the server lacks, holds an older copy of, or changed without having seen this one.
+ * Its copy may be a teammate's offer, which is known here only by the changes that it sums up.
+ */
 async function unknownRows(trx: Database, table: RecordType | 'tombstone'): Promise<UnknownRow[]> {
   const { rows } = await sql<Compared>`
     SELECT mine.*, server.version AS serverVersion, server.writtenBy AS serverWrittenBy,
-      server.writtenBy IN (SELECT actionId FROM activityEntry) AS hasSeenServers
+      server.writtenBy IN (SELECT actionId FROM activityEntry) OR server.id NOT IN (
+        SELECT changedId FROM serverEntry
+        WHERE changedId IS NOT NULL AND id NOT IN (SELECT id FROM activityEntry)
+      ) AS hasSeenServers
     FROM ${sql.table(table)} AS mine LEFT JOIN serverRecord AS server USING (id)
     WHERE server.id IS NULL OR (mine.writtenBy NOT IN (server.writtenBy, ${NO_ACTION}) AND (
       mine.version > server.version OR mine.writtenBy NOT IN (SELECT actionId FROM serverEntry)
@@ -67,7 +78,7 @@ async function unknownRows(trx: Database, table: RecordType | 'tombstone'): Prom
     dismissed: row.dismissed === 1,
     record: table === 'tombstone' ? null : fromRow(table, row),
     base: (row.hasSeenServers && row.serverWrittenBy) || NO_ACTION,
-    isNewer: row.version > (row.serverVersion ?? 0),
+    isNewer: !!row.hasSeenServers || row.version > (row.serverVersion ?? 0),
   }))
 }
 
@@ -84,7 +95,7 @@ async function propertyOfEachDeal(trx: Database): Promise<Map<string, string>> {
  */
 export async function offerMissing(trx: Database, context: ActionContext): Promise<void> {
   await sql`CREATE TABLE serverRecord (id PRIMARY KEY, version, writtenBy, propertyId)`.execute(trx)
-  await sql`CREATE TABLE serverEntry (id PRIMARY KEY, actionId)`.execute(trx)
+  await sql`CREATE TABLE serverEntry (id PRIMARY KEY, actionId, changedId)`.execute(trx)
   await forEachStaged(trx, (items) => indexServerItems(trx, items))
 
   const rows: UnknownRow[][] = []
@@ -93,7 +104,18 @@ export async function offerMissing(trx: Database, context: ActionContext): Promi
   const { rows: entries } = await sql<ActivityEntry>`
     SELECT * FROM activityEntry WHERE id NOT IN (SELECT id FROM serverEntry) ORDER BY rowid
   `.execute(trx)
-  const offers = offersFor(rows.flat(), entries, await propertyOfEachDeal(trx), context)
+  const unconfirmed = await trx
+    .selectFrom('queuedAction')
+    .select('id')
+    .where('status', 'is not', 200)
+    .execute()
+  const unknown = {
+    rows: rows.flat(),
+    entries,
+    unconfirmedIds: new Set(unconfirmed.map(({ id }) => id)),
+    propertyOfDeal: await propertyOfEachDeal(trx),
+  }
+  const offers = offersFor(unknown, context)
 
   await trx.deleteFrom('queuedAction').execute()
   await trx.deleteFrom('queuedRecord').execute()

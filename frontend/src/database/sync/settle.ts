@@ -76,7 +76,7 @@ export async function settle(
   }
 
   await updateSyncState(trx, { isSettling: 1 })
-  await noteRefusedActions(trx)
+  await noteRefusedActions(trx, userId)
   const markedTypes = await takeBack(trx, phase === 'offering', changed)
   await forEachStaged(trx, apply)
   await apply(lastPage)
