@@ -9,11 +9,11 @@ export async function backUpFeed(db: Db, workspaceId: string) {
       db.selectFrom(table).selectAll().where('workspaceId', '=', workspaceId).execute(),
     ),
   )
-  return () =>
-    db.transaction().execute(async (trx) => {
+  return (into = db) =>
+    into.transaction().execute(async (trx) => {
       for (const [index, table] of tables.entries()) {
         await trx.deleteFrom(table).where('workspaceId', '=', workspaceId).execute()
-        for (const row of copies[index]!) await trx.insertInto(table).values(row).execute()
+        await trx.insertInto(table).values(copies[index]!).execute()
       }
     })
 }

@@ -18,17 +18,23 @@ export interface Seat {
 }
 
 /** The app's own store, API client and sync, on SQLite under Node. */
-export async function openDevice({ url, workspaceId, user, role }: Seat, path = ':memory:') {
+export async function openDevice(
+  { url, workspaceId, user, role }: Seat,
+  path = ':memory:',
+  newId: () => string = randomUUID,
+) {
   const { sqlite, db } = emptyDatabase(path)
+  sqlite.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL')
   await migrate(db)
   const actor = { id: user.id, name: user.name, role }
-  const newContext = () => ({ actor, now: new Date().toISOString(), newId: randomUUID })
+  const newContext = () => ({ actor, now: new Date().toISOString(), newId })
   const store = new WorkspaceStore(db, newContext, true)
   const transport = new Api(url, { authorization: () => `Bearer ${user.token}` }).sync
   const all = (query: string) => sqlite.prepare(query).all() as Record<string, unknown>[]
 
   return {
     user,
+    actor,
     sqlite,
     store,
     transport,
