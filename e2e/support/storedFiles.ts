@@ -15,9 +15,9 @@ export const storedFiles = (page: Page) =>
   })
 
 /** Taps Share, and gives the name and hash of what comes out. */
-export async function shareOut(page: Page) {
+export async function shareOut(page: Page, buttonName = 'Share') {
   const started = page.waitForEvent('download')
-  await button(page, 'Share').click()
+  await button(page, buttonName).click()
   const download = await started
   return { name: download.suggestedFilename(), hash: sha256(readFileSync(await download.path())) }
 }

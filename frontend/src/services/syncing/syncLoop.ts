@@ -34,6 +34,7 @@ export class SyncLoop {
   readonly health = createStore<SyncHealth>(() => healthy)
 
   private readonly uploads: UploadQueue
+  private readonly syncedListeners = new Set<() => void>()
   private stopListening: (() => void) | null = null
   private timer: ReturnType<typeof setTimeout> | undefined
   private running: Promise<void> | null = null
@@ -70,6 +71,12 @@ export class SyncLoop {
     return this.run()
   }
 
+  /** Calls the listener after each run that succeeds. Returns the function that stops it. */
+  onSynced(listener: () => void): () => void {
+    this.syncedListeners.add(listener)
+    return () => this.syncedListeners.delete(listener)
+  }
+
   private runIn(waitMs: number): void {
     clearTimeout(this.timer)
     if (this.running) this.isAskedAgain = true
@@ -100,6 +107,7 @@ export class SyncLoop {
       await syncOnce(this.open.store, api.sync, workspaceId, this.failures)
       this.failures = 0
       this.health.setState({ problem: null, isDelayed: false, isRemoved: false })
+      for (const listener of [...this.syncedListeners]) listener()
       this.uploads
         .run()
         .catch((error: Error) => this.health.setState({ fileProblem: error.message }))
