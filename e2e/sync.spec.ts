@@ -45,6 +45,7 @@ test('check 11: a deadline added in airplane mode reaches a teammate, and a lost
   await goOffline(olivia)
   await addDeadline(olivia, 'Survey', '6/12/2031')
   await expect(deadlineRow(olivia, 'Survey')).toContainText('Pending sync')
+  await expect(olivia.getByText(/^Pending sync · Austin/)).toBeVisible()
   await checkScreen(olivia, 'sync-pending-deadline')
   await openTab(olivia, 'Activity')
   await expect(section(olivia).getByText('Pending sync')).toHaveCount(1)
@@ -100,7 +101,8 @@ test('work done before becoming a viewer is undone, and its file can be saved', 
   const carl = await newDevice()
   await shareDeal(olivia, carl, 'Documents')
   const addendum = await makePdf(1, 'Addendum.pdf')
-  await goOffline(carl)
+  // A browser must be online to load its PDF reader, so only sync is cut off.
+  await carl.route('**/sync/**', (route) => route.abort())
   await importPdf(carl, addendum)
   await expect(documentRow(carl, 'Addendum')).toContainText('Pending sync')
 
@@ -111,6 +113,8 @@ test('work done before becoming a viewer is undone, and its file can be saved', 
   await button(olivia, 'Save role').click()
   await expect(sheet(olivia)).toBeHidden()
 
+  await carl.unrouteAll()
+  await goOffline(carl)
   await reconnect(carl)
   await expectSoon(carl.getByText(/read-only for you/)).toBeVisible()
   await expect(documentRow(carl, 'Addendum')).toBeHidden()

@@ -4,15 +4,30 @@ import type { Database, Tables } from '../schema'
 
 export type LostChange = Omit<Tables['lostChange'], 'entries'> & { entries: ActivityEntry[] }
 
-/** The ids of the queued actions, of the records that they changed, and of those records' deals. */
+/** Records with no row of their own on screen, and the field that names the row they show in. */
+const shownIn = [
+  ['bid', 'bidRequestId'],
+  ['signatureStep', 'documentId'],
+  ['attachment', 'findingId'],
+  ['attachment', 'repairId'],
+  ['attachment', 'checklistItemId'],
+] as const
+
+/** The ids of the queued actions, of the records that they changed, and of what those belong to. */
 export async function pendingIds(db: Database): Promise<Set<string>> {
+  const queued = sql`(SELECT id FROM queuedRecord)`
+  const owners = shownIn.map(
+    ([table, field]) =>
+      sql`UNION SELECT ${sql.ref(field)} FROM ${sql.table(table)} WHERE id IN ${queued}`,
+  )
   const { rows } = await sql<{ ids: string }>`
     SELECT json_group_array(id) AS ids FROM (
       SELECT id FROM queuedAction
       UNION SELECT id FROM queuedRecord
-      UNION SELECT transactionId FROM queuedRecord WHERE transactionId IS NOT NULL
-      UNION SELECT id FROM "transaction" WHERE propertyId IN (SELECT id FROM queuedRecord)
-    )`.execute(db)
+      UNION SELECT transactionId FROM queuedRecord
+      UNION SELECT id FROM "transaction" WHERE propertyId IN ${queued}
+      ${sql.join(owners, sql` `)}
+    ) WHERE id IS NOT NULL`.execute(db)
   return new Set(JSON.parse(rows[0]?.ids ?? '[]') as string[])
 }
 

@@ -92,7 +92,7 @@ export function BidTable({ request }: { request: BidRequest }): ReactElement {
       {rows.length > 0 && (
         <Inline aria-hidden style={styles.head}>
           <Text pinned variant="label" style={styles.name}>
-            Contractor
+            From
           </Text>
           <Text pinned variant="label">
             Amount

@@ -104,7 +104,7 @@ export function LostChangesSheet(): ReactElement {
   return (
     <Sheet
       title="Changes that were not kept"
-      subtitle="Enter again whatever you still need."
+      subtitle="This is what you had entered."
       footer={plain.length > 0 && <Button label="Got it" onPress={() => dismiss(plain)} />}
     >
       <Loaded query={query}>
