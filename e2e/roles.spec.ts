@@ -82,8 +82,8 @@ test('a viewer can read and export a deal, and edit nothing', async ({
 
   await openTab(page, 'Terms')
   await expect(field(page, 'Price')).not.toBeEditable()
-  await expectOnly(section(page), 'Amendment')
-  await expectSheet(page, /^Amendment/, /^Accept/)
+  await expectOnly(section(page), "Buyer's amendment")
+  await expectSheet(page, /^Buyer's amendment/, /^Accept/)
 
   await expectSection(page, 'Deadlines', 'Add deadline', `${deadlines}|Add all to Calendar`)
   await expectSheet(page, /^Inspection contingency/, 'Mark done', 'Add to Calendar')
@@ -148,7 +148,7 @@ test('a viewer can read and export a deal, and edit nothing', async ({
     await expect(button(page, name)).toBeDisabled()
   await expectSheet(page, /^Holidays/, 'Add holiday', '(Previous|Next) year')
   await openTab(page, 'People')
-  await button(page, /^DR Dana Ruiz/).click()
+  await button(page, /^Dana Ruiz/).click()
   await expect(button(page, 'Edit person')).toBeDisabled()
 })
 
@@ -199,7 +199,7 @@ test('an agent edits a deal once it is assigned to them', async ({ page: owner, 
   await checkScreen(page, 'agent-property')
 
   await page.goto('/people')
-  await button(page, /^DR Dana Ruiz/).click()
+  await button(page, /^Dana Ruiz/).click()
   await button(page, 'Edit person').click()
   await expect(button(page, 'Save person')).toBeEnabled()
   await expect(button(page, 'Delete')).toBeDisabled()
