@@ -58,7 +58,7 @@ it('brings a whole deal to a teammate in one action, with what the user deleted 
   expect(trailOn(ana, transactionId)).toEqual([
     ...entries
       .filter((entry) => entry.transactionId)
-      .map((entry) => ({ ...entry, importedBy: agent.user.name })),
+      .map((entry) => ({ ...entry, actorName: agent.user.name, importedBy: agent.user.name })),
     expect.objectContaining({
       actorId: agent.user.id,
       detail: expect.stringContaining('Copied from Local'),
@@ -86,6 +86,15 @@ it("keeps the team's edits to a person and a property that are already there", a
   const { people, property } = await ana.deal(second)
   expect([people.map(({ name }) => name), property.city]).toEqual([['Dana Reyes'], 'Waco'])
   expect(ana.all(`SELECT action FROM activityEntry WHERE targetId = '${clientId}'`)).toHaveLength(2)
+})
+
+it('names who ticked an item, where Local said only "You"', async () => {
+  const { agent, local, copy, localDeal } = await setUp()
+  const transactionId = await local.run(shared.loadSampleDeal, report)
+  const itemId = (await localDeal(transactionId)).checklistItems[0]!.id
+  await local.run(shared.setChecklistState, { transactionId, itemId, state: 'done' })
+  await copy(transactionId)
+  expect((await agent.deal(transactionId)).checklistItems[0]?.doneBy).toBe(agent.user.name)
 })
 
 it('says which dates the workspace counts differently, and keeps them in the trail', async () => {

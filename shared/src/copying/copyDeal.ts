@@ -3,6 +3,7 @@ import { refuse } from '../actions/refusal'
 import type { Action, Snapshot } from '../actions/types'
 import { movesBetween, type DateMove } from '../deadlines/dateMoves'
 import { regenerateDeadlines } from '../deadlines/rules'
+import { UNNAMED_USER } from '../printouts/profile'
 import {
   dealFrom,
   dealRecordTypes,
@@ -22,6 +23,20 @@ export interface CopyResult {
   wasThere: boolean
   /** The open deadlines that this workspace's country and holidays count differently. */
   moves: DateMove[]
+}
+
+/** Local calls a user with no name "You", which each teammate would take for themselves. */
+function inNameOf(name: string, { records, tombstones, entries }: DealCopy): DealCopy {
+  const checklistItem = records.checklistItem.map((item) =>
+    item.doneBy === UNNAMED_USER ? { ...item, doneBy: name } : item,
+  )
+  return {
+    records: { ...records, checklistItem },
+    tombstones,
+    entries: entries.map((entry) =>
+      entry.actorName === UNNAMED_USER ? { ...entry, actorName: name } : entry,
+    ),
+  }
 }
 
 /** Returns the ids of those that were not here yet. The rest stay as this workspace has them. */
@@ -48,14 +63,16 @@ export const copyDeal: Action<DealCopy, CopyResult> = {
     propertyId: records.property[0]?.id,
     personIds: records.person.map(({ id }) => id),
   }),
-  apply(draft, { records, tombstones, entries }) {
+  apply(draft, copy) {
+    const { actor } = draft.context
+    const { records, tombstones, entries } = inNameOf(actor.name, copy)
     const source = dealFrom(records) ?? refuse('That deal no longer exists.')
     const { id } = source.transaction
     if (draft.find('transaction', id)) return { wasThere: true, moves: [] }
 
     const newPeople = bringIn(draft, 'person', source.people)
     bringIn(draft, 'property', [source.property])
-    draft.create('transaction', { ...source.transaction, assignedUserId: draft.context.actor.id })
+    draft.create('transaction', { ...source.transaction, assignedUserId: actor.id })
     // Each type links only to those before it.
     for (const type of dealRecordTypes) bringIn(draft, type, records[type])
     for (const tombstone of tombstones) {

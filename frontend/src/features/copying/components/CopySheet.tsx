@@ -76,7 +76,7 @@ export function CopySheet(): ReactElement {
     <Sheet
       tall
       title={TITLE}
-      subtitle="Every member will see their people, files and trail."
+      subtitle="Members will see each deal's people, files and trail."
       footer={
         <Button
           label={count > 0 ? `Copy ${countOf(count, 'deal')}` : 'Choose deals to copy'}

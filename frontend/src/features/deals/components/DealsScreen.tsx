@@ -58,7 +58,7 @@ function DealList(): ReactElement {
   return (
     <>
       <FilterBar<Stage>
-        searchLabel="Search address or person"
+        searchLabel={isShared ? 'Search deals' : 'Search address or person'}
         search={filter.search}
         onSearch={(search) => setFilter({ ...filter, search })}
         label="Stage"

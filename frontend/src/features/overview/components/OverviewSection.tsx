@@ -18,6 +18,7 @@ export function OverviewSection(): ReactElement {
     <Page>
       {cancelReason && <Notice tone="warning" text={`Cancelled: ${cancelReason}`} />}
       <DealSummaryCard />
+      <AssigneeRow />
       {concerns.length > 0 && (
         <Group title="Needs attention">
           <ConcernRows concerns={concerns} />
@@ -25,7 +26,6 @@ export function OverviewSection(): ReactElement {
       )}
       <NextDeadlines limit={3} />
       <RepairTotals />
-      <AssigneeRow />
       <ParticipantsGroup />
       <OtherDealsGroup />
     </Page>
