@@ -14,8 +14,16 @@ beforeEach(() => useDeviceSettings.setState(useDeviceSettings.getInitialState())
 
 async function sharedPages() {
   await waitFor(() => expect(sharedFiles).toHaveLength(1))
-  const { extractText } = await loadReader()
-  return (await extractText(new Uint8Array(sharedFiles[0]!.bytes))).text
+  const open = await loadReader()
+  const task = await open(new Uint8Array(sharedFiles[0]!.bytes))
+  const pdf = await task.promise
+  const pages: string[] = []
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const { items } = await (await pdf.getPage(number)).getTextContent()
+    pages.push(items.map((item) => ('str' in item ? item.str : '')).join(''))
+  }
+  await task.destroy()
+  return pages
 }
 
 test('an incomplete package is stamped on every page of the finished PDF', async () => {
