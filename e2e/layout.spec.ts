@@ -8,6 +8,22 @@ import { expect, test } from './support/test'
 const panel = (page: Page) => page.getByRole('region', { name: 'Companion panel' })
 const resize = (page: Page, width: number) => page.setViewportSize({ width, height: 860 })
 
+/** The section's words that are split over two lines. */
+const brokenWords = (page: Page) =>
+  section(page).evaluate((root) => {
+    const broken: string[] = []
+    const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT)
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const { 0: word, index } of node.textContent!.matchAll(/[a-z]+/gi)) {
+        const range = new Range()
+        range.setStart(node, index)
+        range.setEnd(node, index + word.length)
+        if (range.getClientRects().length > 1) broken.push(word)
+      }
+    }
+    return broken
+  })
+
 async function openSample(page: Page, width: number) {
   await resize(page, width)
   await startApp(page, { now: '2026-09-15T15:00:00Z' })
@@ -85,9 +101,8 @@ test('side buttons take the place of the carousel, and keep an unsaved form', as
     const name = (await tab.getAttribute('aria-label'))!
     await openTab(page, name)
     await expect(panel(page)).toBeVisible()
-    if (process.env.SHOTS_DIR) {
-      await page.waitForTimeout(400)
+    await expect.poll(() => brokenWords(page), name).toEqual([])
+    if (process.env.SHOTS_DIR)
       await page.screenshot({ path: `${process.env.SHOTS_DIR}/side-600-${name}.png` })
-    }
   }
 })

@@ -1,4 +1,4 @@
-import { getContrast, parseToRgba, rgba, toHex } from 'color2k'
+import { getContrast, lighten, parseToRgba, rgba, toHex } from 'color2k'
 import { darkPalette, lightPalette, TINT_OPACITY, tones, type Palette } from './palettes'
 
 export interface BrandColors {
@@ -11,7 +11,7 @@ const WASH_OPACITY = 0.14
 const PICTURE_OPACITY = 0.22
 // WCAG AA is 4.5. The rest covers a screen's rounding of blended colours.
 const LEAST_CONTRAST = 4.6
-const STEPS = 50
+const STEPS = 64
 const [BLACK, WHITE] = ['#000000', '#FFFFFF']
 
 /** Makes a colour from the same channel of each of `colors`. */
@@ -25,10 +25,10 @@ function blend(ground: string, over: string, opacity: number): string {
   return byChannel([ground, over], (under, top) => under + (top - under) * opacity)
 }
 
-/** The nearest shade on the way to `extreme` that can be read on each ground and each tint of one. */
+/** The nearest shade of the same hue, on the way to black or white, that can be read on each ground. */
 function readable(color: string, extreme: string, groundsFor: (ink: string) => string[]): string {
   for (let step = 0; step < STEPS; step++) {
-    const ink = blend(color, extreme, step / STEPS)
+    const ink = toHex(lighten(color, (extreme === WHITE ? step : -step) / STEPS)).toUpperCase()
     if (groundsFor(ink).every((ground) => getContrast(ink, ground) >= LEAST_CONTRAST)) return ink
   }
   return extreme

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { makeStyles, radius, size, space } from '@/theme'
+import { Cramped } from './Layout'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
 
@@ -33,11 +34,12 @@ export function Choices<Value>({
   scrolls,
 }: ChoicesProps<Value>): ReactElement {
   const styles = useStyles()
+  const gutter = use(Cramped) ? space.sm : space.md
   const pills = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, scrolls ? styles.inset : styles.wrapping]}
+      style={[styles.group, scrolls ? { paddingHorizontal: gutter } : styles.wrapping]}
     >
       {choices.map((choice) => {
         const isChosen = choice.value === value
@@ -67,7 +69,7 @@ export function Choices<Value>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, { marginHorizontal: -gutter }]}
     >
       {pills}
     </ScrollView>
@@ -77,8 +79,7 @@ export function Choices<Value>({
 const useStyles = makeStyles((palette) => ({
   group: { flexDirection: 'row', columnGap: space.sm },
   wrapping: { flexWrap: 'wrap' },
-  inset: { paddingHorizontal: space.md },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  scroller: { flexGrow: 0, flexShrink: 0 },
   target: {
     minHeight: size.target,
     minWidth: size.target,

@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react'
+import { createContext, type ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { space, type Space } from '@/theme'
+
+/** True in a column so narrow that words would break. Pages and rows then drop their trimmings. */
+export const Cramped = createContext(false)
 
 interface LayoutProps extends ViewProps {
   gap?: Space | 'none'

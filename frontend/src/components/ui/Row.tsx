@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import type { ReactElement, ReactNode } from 'react'
+import { use, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { size, space, type Tone } from '@/theme'
 import { Icon, IconTile, type IconShape } from './Icon'
-import { Stack } from './Layout'
+import { Cramped, Stack } from './Layout'
 import { Tappable, type TapProps } from './Tappable'
 import { Text } from './Text'
 
@@ -33,20 +33,23 @@ export function Row({
   onPress,
   ...tap
 }: RowProps): ReactElement {
+  const isRoomy = !use(Cramped)
   const style = [
     styles.body,
+    !isRoomy && styles.cramped,
     before != null && styles.afterControl,
     after != null && styles.beforeControl,
   ]
   const content = (
     <>
-      {icon && <IconTile shape={icon} tone={tone} />}
+      {icon && isRoomy && <IconTile shape={icon} tone={tone} />}
       <Stack gap="none" grow>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
         {children}
       </Stack>
-      {badge ?? (onPress && !after && <Icon shape={ChevronRight} size={size.smallIcon} />)}
+      {badge ??
+        (onPress && !after && isRoomy && <Icon shape={ChevronRight} size={size.smallIcon} />)}
     </>
   )
   return (
@@ -75,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 12,
   },
+  cramped: { gap: space.xs },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: 0 },
   control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },

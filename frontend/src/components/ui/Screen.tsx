@@ -1,12 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import type { ReactElement, ReactNode } from 'react'
+import { use, type ReactElement, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space } from '@/theme'
 import { Backdrop, BrandLogo } from './Brand'
 import { IconButton } from './Button'
-import { Inline, Stack } from './Layout'
+import { Cramped, Inline, Stack } from './Layout'
 import { Text } from './Text'
 
 interface ScreenProps {
@@ -79,7 +79,7 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.padded, styles.spaced]}
+      contentContainerStyle={[styles.padded, styles.spaced, use(Cramped) && styles.cramped]}
     >
       {children}
     </ScrollView>
@@ -97,7 +97,7 @@ export function ListPage<Item>(list: FlashListProps<Item>): ReactElement {
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.listPadded}
+      contentContainerStyle={[styles.listPadded, use(Cramped) && styles.cramped]}
       ListHeaderComponentStyle={styles.listHeader}
       ItemSeparatorComponent={RowGap}
       {...list}
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   topHeader: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.sm },
   innerHeader: { paddingHorizontal: space.xs, paddingVertical: space.xs, minHeight: 56 },
   padded: { padding: space.md, paddingBottom: space.xl },
+  cramped: { paddingHorizontal: space.sm },
   spaced: { gap: space.lg },
   // Leaves room for a floating button under the last row.
   listPadded: { padding: space.md, paddingBottom: 88 },

@@ -5,22 +5,25 @@ export const PICTURES_AT_ONCE = 4
 async function drawScaled(
   uri: string,
   { longestSide, format }: PictureShape,
+  quality: ImageSmoothingQuality,
 ): Promise<HTMLCanvasElement> {
-  const image = Object.assign(new Image(), { src: uri })
-  await image.decode()
+  // A bitmap is decoded off the main thread. An <img> is decoded again on it when it is drawn.
+  const image = await createImageBitmap(await (await fetch(uri)).blob())
   const canvas = Object.assign(document.createElement('canvas'), fittedSize(image, longestSide))
-  const context = canvas.getContext('2d')
+  // The pixels are read straight back, so a trip to the GPU would only cost time.
+  const context = canvas.getContext('2d', { willReadFrequently: true })
   if (!context) throw new Error('This browser cannot draw pictures.')
   // JPEG has no transparency, and would turn it black.
   context.fillStyle = 'white'
   if (format === 'jpeg') context.fillRect(0, 0, canvas.width, canvas.height)
-  context.imageSmoothingQuality = 'high'
+  context.imageSmoothingQuality = quality
   context.drawImage(image, 0, 0, canvas.width, canvas.height)
+  image.close()
   return canvas
 }
 
 export async function uprightPicture(uri: string, shape: PictureShape): Promise<Photo> {
-  const canvas = await drawScaled(uri, shape)
+  const canvas = await drawScaled(uri, shape, 'high')
   const blob = await new Promise<Blob | null>((resolve) =>
     canvas.toBlob(resolve, `image/${shape.format}`, JPEG_QUALITY),
   )
@@ -29,6 +32,7 @@ export async function uprightPicture(uri: string, shape: PictureShape): Promise<
   return { bytes, width: canvas.width, height: canvas.height }
 }
 
+/** A printout shows dozens of pictures, each far smaller than this, so speed counts for more. */
 export async function pictureDataUri(uri: string, shape: PictureShape): Promise<string> {
-  return (await drawScaled(uri, shape)).toDataURL(`image/${shape.format}`, JPEG_QUALITY)
+  return (await drawScaled(uri, shape, 'low')).toDataURL(`image/${shape.format}`, JPEG_QUALITY)
 }

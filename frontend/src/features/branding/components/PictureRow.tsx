@@ -11,14 +11,14 @@ const pictures = {
   logo: {
     title: 'Logo',
     icon: Stamp,
-    use: 'Shown in the app and on each PDF',
+    use: 'In the app and on PDFs',
     shape: { longestSide: 800, format: 'png' },
     extension: 'png',
   },
   background: {
     title: 'Background image',
     icon: ImageIcon,
-    use: 'Shown faintly behind each screen',
+    use: 'Behind each screen',
     shape: { longestSide: 1600, format: 'jpeg' },
     extension: PHOTO_EXTENSION,
   },

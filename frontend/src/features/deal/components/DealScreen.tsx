@@ -39,7 +39,8 @@ export function DealScreen(): ReactElement {
   const styles = useStyles()
   const params = useLocalSearchParams<{ id: string; section: string }>()
   const current = sections.find((section) => section === params.section) ?? 'overview'
-  const hasTwoPanes = useWindowDimensions().width >= size.twoPaneWidth
+  const { width } = useWindowDimensions()
+  const hasTwoPanes = width >= size.twoPaneWidth
 
   return (
     <DealProvider key={params.id} transactionId={params.id} isOnDealScreen>
@@ -48,7 +49,7 @@ export function DealScreen(): ReactElement {
           <Stack gap="none" grow>
             <AddressHeader />
             <StageStepper />
-            <SectionSwitcher current={current} />
+            <SectionSwitcher current={current} paneWidth={hasTwoPanes ? width / 2 : width} />
           </Stack>
           {hasTwoPanes && <View style={styles.hinge} />}
           {hasTwoPanes && <CompanionPanel />}

@@ -3,15 +3,24 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Carousel } from '@/components/carousel'
+import { Cramped } from '@/components/ui'
 import { useDeviceSettings } from '@/stores/deviceSettings'
 import { SectionPage } from './SectionPage'
 import { SectionTabs } from './SectionTabs'
 import { SideButtons } from './SideButtons'
 
+// Side buttons take about 70 of this.
+const NARROWEST_ROOMY_PANE = 350
+
 const show = (section: Section | undefined): void => router.setParams({ section })
 
+interface SwitcherProps {
+  current: Section
+  paneWidth: number
+}
+
 /** The deal's sections, in a carousel or behind side buttons as Settings says. */
-export function SectionSwitcher({ current }: { current: Section }): ReactElement {
+export function SectionSwitcher({ current, paneWidth }: SwitcherProps): ReactElement {
   const navStyle = useDeviceSettings((settings) => settings.navStyle)
   const index = sections.indexOf(current)
 
@@ -19,7 +28,9 @@ export function SectionSwitcher({ current }: { current: Section }): ReactElement
     return (
       <View style={{ flex: 1, flexDirection: 'row' }}>
         <SideButtons current={current} onChoose={show} />
-        <SectionPage key={current} section={current} isCurrent isNear />
+        <Cramped value={paneWidth < NARROWEST_ROOMY_PANE}>
+          <SectionPage key={current} section={current} isCurrent isNear />
+        </Cramped>
       </View>
     )
   }
