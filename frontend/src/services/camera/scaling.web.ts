@@ -32,7 +32,7 @@ export async function uprightPicture(uri: string, shape: PictureShape): Promise<
   return { bytes, width: canvas.width, height: canvas.height }
 }
 
-/** A printout shows dozens of pictures, each far smaller than this, so speed counts for more. */
+/** A printout shows dozens of small pictures, so speed counts for more than sharpness. */
 export async function pictureDataUri(uri: string, shape: PictureShape): Promise<string> {
-  return (await drawScaled(uri, shape, 'low')).toDataURL(`image/${shape.format}`, JPEG_QUALITY)
+  return (await drawScaled(uri, shape, 'medium')).toDataURL(`image/${shape.format}`, JPEG_QUALITY)
 }
