@@ -53,6 +53,7 @@ function Input({ invalid, before, after, onFocus, onBlur, ...input }: InputProps
     <View
       style={[
         styles.box,
+        input.readOnly && styles.readOnly,
         isFocused && styles.focused,
         invalid && styles.invalid,
         isFocused && invalid && styles.focusedInvalid,
@@ -128,6 +129,7 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.controlOutline,
     backgroundColor: palette.card,
   },
+  readOnly: { backgroundColor: 'transparent', borderColor: palette.divider },
   focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
   invalid: { borderColor: palette.bad },
   focusedInvalid: { boxShadow: `0 0 0 1px ${palette.bad}` },

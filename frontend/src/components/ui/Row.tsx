@@ -53,7 +53,7 @@ export function Row({
     </>
   )
   return (
-    <View style={[styles.row, !isRoomy && styles.wrapping]}>
+    <View style={styles.row}>
       {before != null && <View style={styles.control}>{before}</View>}
       {onPress ? (
         <Tappable {...tap} onPress={onPress} style={style}>
@@ -78,9 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 12,
   },
-  // Controls that would leave the text less than this drop to a line of their own.
-  cramped: { gap: space.xs, minWidth: 120 },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  cramped: { gap: space.xs },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: 0 },
   control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
