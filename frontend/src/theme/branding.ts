@@ -27,9 +27,10 @@ function blend(ground: string, over: string, opacity: number): string {
 
 /** The nearest shade of the same hue, on the way to black or white, that can be read on each ground. */
 function readable(color: string, extreme: string, groundsFor: (ink: string) => string[]): string {
-  for (let step = 0; step < STEPS; step++) {
-    const ink = toHex(lighten(color, (extreme === WHITE ? step : -step) / STEPS)).toUpperCase()
+  let ink = color
+  for (let step = 1; step <= STEPS; step++) {
     if (groundsFor(ink).every((ground) => getContrast(ink, ground) >= LEAST_CONTRAST)) return ink
+    ink = toHex(lighten(color, (extreme === WHITE ? step : -step) / STEPS)).toUpperCase()
   }
   return extreme
 }
