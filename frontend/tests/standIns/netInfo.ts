@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native'
+import { DeviceEventEmitter } from 'react-native'
 
 let isConnected = true
 
@@ -10,11 +10,16 @@ export function setConnected(connected: boolean) {
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', currentState())
 }
 
-NativeModules.RNCNetInfo = {
+const mockModule = {
   configure() {},
   addListener() {},
   removeListeners() {},
   getCurrentState: async () => currentState(),
 }
+
+jest.mock(
+  '../../../node_modules/@react-native-community/netinfo/lib/commonjs/internal/nativeModule',
+  () => mockModule,
+)
 
 beforeEach(() => setConnected(true))
