@@ -35,7 +35,10 @@ export async function reservePoolFiles(fileName: string): Promise<void> {
   filesAtStart ??=
     needed < DEFAULT_FILES ? DEFAULT_FILES : await enlargePool(needed + FILES_PER_DATABASE)
   if (needed <= filesAtStart) return
-  window.location.replace('/')
+  const restart = (): void => window.location.replace('/')
+  // A step back through the history, as when the picker closes, would call the restart off.
+  window.addEventListener('popstate', restart)
+  restart()
   await new Promise<never>(() => undefined)
 }
 

@@ -1,4 +1,10 @@
-import type { Actor, HolidayOverride, Teammate, Workspace } from '@deal-workspace/shared'
+import {
+  UNNAMED_USER,
+  type Actor,
+  type HolidayOverride,
+  type Teammate,
+  type Workspace,
+} from '@deal-workspace/shared'
 import { randomUUID } from 'expo-crypto'
 import { createStore, type StoreApi } from 'zustand'
 import { openDatabase, WorkspaceStore, type Topic } from '@/database'
@@ -35,9 +41,9 @@ export function actorIn(
   teammates: readonly Teammate[],
   profileName: string | null,
 ): Actor {
-  if (!link) return { id: 'local', name: profileName ?? 'You', role: 'owner' }
+  if (!link) return { id: 'local', name: profileName ?? UNNAMED_USER, role: 'owner' }
   const member = teammates.find(({ id, status }) => id === link.userId && status === 'active')
-  return { id: link.userId, name: member?.name ?? 'You', role: member?.role ?? 'viewer' }
+  return { id: link.userId, name: member?.name ?? UNNAMED_USER, role: member?.role ?? 'viewer' }
 }
 
 async function readBasics(store: WorkspaceStore): Promise<WorkspaceBasics | null> {
