@@ -1,3 +1,4 @@
+import { createSharedWorkspace, inviteAndJoin, signUp } from './steps/accounts'
 import { button, fill, openTab, sheet, startApp } from './steps/app'
 import { downloadZip, unzip } from './steps/archives'
 import { addProperty } from './steps/deals'
@@ -53,4 +54,31 @@ test("a cancelled deal's file is offered before deleting, and never silently lac
   await expect(sheet(page)).toContainText('lacks 1 file')
   expect(partial['Missing files.txt']!.toString()).toContain('Documents/Contract/Contract.pdf')
   expect(partial['Documents/Inspection/Inspection report.pdf']).toEqual(report.buffer)
+})
+
+test("a viewer's export downloads the files that their device lacks", async ({
+  page,
+  newDevice,
+}) => {
+  await signUp(page, 'Olivia Park')
+  await createSharedWorkspace(page)
+  await addProperty(page)
+  await openTab(page, 'Documents')
+  const contract = await makePdf(1, 'Contract.pdf')
+  const uploaded = page.waitForResponse((answer) => answer.request().method() === 'PUT')
+  await importPdf(page, contract)
+  await uploaded
+  await button(page, 'Back').click()
+  const viewer = await newDevice()
+  await inviteAndJoin(page, viewer, 'Vera Shah', 'Viewer')
+
+  await viewer.route('**/files/**', (route) => route.abort())
+  await button(viewer, /12 Alder Lane/).click()
+  await button(viewer, 'Generate').click()
+  await button(viewer, 'Export deal file').click()
+  await expect(sheet(viewer).getByRole('alert')).toContainText('Documents/Contract/Contract.pdf')
+
+  await viewer.unroute('**/files/**')
+  const contents = await unzip(await downloadZip(viewer, button(viewer, 'Try again')))
+  expect(contents['Documents/Contract/Contract.pdf']).toEqual(contract.buffer)
 })
