@@ -1,3 +1,4 @@
+import { unlinkSync } from 'node:fs'
 import type BetterSqlite3 from 'better-sqlite3'
 import { documentsPath } from '../support/disk'
 
@@ -67,7 +68,15 @@ class NativeStatement {
   finalizeAsync = async () => undefined
 }
 
+/** As on the phones, it throws where the database is open or missing. */
+async function deleteDatabaseAsync(path: string) {
+  if ([...connections].some(({ name, open }) => open && name === path))
+    throw new Error(`Unable to delete database ${path} that is currently open`)
+  unlinkSync(path)
+}
+
 const mockModule = {
+  deleteDatabaseAsync,
   NativeDatabase,
   NativeStatement,
   ensureDatabasePathExistsAsync: async () => undefined,
