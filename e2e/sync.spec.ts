@@ -186,3 +186,21 @@ test('files read "Uploading" until they arrive, and then open offline', async ({
   await button(carl, 'Back').click()
   await readDocument(carl, 'Inspection report')
 })
+
+test('an app too old for its server is told to update, and keeps its queue', async ({ page }) => {
+  await signUp(page, 'Olivia Owens')
+  await createSharedWorkspace(page)
+  await page.route('**/sync/push', (route) =>
+    route.continue({ postData: { ...route.request().postDataJSON(), protocol: 0 } }),
+  )
+  await addProperty(page)
+  await expect(page.getByText('An update is needed to sync')).toBeVisible()
+  await button(page, 'Details').click()
+  await expect(sheet(page)).toContainText('Pending sync: 1 change')
+  await checkScreen(page, 'sync-update-needed')
+
+  await page.unrouteAll()
+  await button(page, 'Sync now').click()
+  await expect(sheet(page)).toContainText('Up to date')
+  await expect(page.getByText('An update is needed to sync')).toBeHidden()
+})

@@ -2,6 +2,7 @@ import * as fs from 'node:fs'
 import { basename, dirname, join } from 'node:path'
 import { fileURLToPath, pathToFileURL } from 'node:url'
 import { cachePath, documentsPath } from '../support/disk'
+import { downloadFileAsync, FileSystemUploadTask } from './fileTransfers'
 
 /** With `isFull` set, a write stores half of its bytes and then fails. */
 export const disk = { isFull: false }
@@ -123,6 +124,9 @@ class FileSystemFile extends Entry {
 const mockModule = {
   FileSystemFile,
   FileSystemDirectory,
+  FileSystemUploadTask,
+  downloadFileAsync,
+  addListener: () => ({ remove() {} }),
   get documentDirectory() {
     return `${uriOf(documentsPath())}/`
   },
