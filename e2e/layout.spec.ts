@@ -101,7 +101,7 @@ test('side buttons take the place of the carousel, and keep an unsaved form', as
     const name = (await tab.getAttribute('aria-label'))!
     await openTab(page, name)
     await expect(panel(page)).toBeVisible()
-    if (name !== 'Overview') await expect.poll(() => brokenWords(page), name).toEqual([])
+    await expect.poll(() => brokenWords(page), name).toEqual([])
     if (process.env.SHOTS_DIR)
       await page.screenshot({ path: `${process.env.SHOTS_DIR}/side-600-${name}.png` })
   }

@@ -1,8 +1,8 @@
 import { callLink, personRoleLabels, type Person } from '@deal-workspace/shared'
 import Phone from 'lucide-react-native/icons/phone'
-import type { ReactElement, ReactNode } from 'react'
+import { use, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { IconButton, Inline, Stack, Tappable, Text } from '@/components/ui'
+import { Cramped, IconButton, Inline, Stack, Tappable, Text } from '@/components/ui'
 import { PendingSync } from '@/features/sync'
 import { space } from '@/theme'
 import { openContactLink } from '../openContactLink'
@@ -20,9 +20,10 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ person, part, note, onPress, children }: PersonRowProps): ReactElement {
+  const isCramped = use(Cramped)
   const content = (
     <>
-      <Avatar person={person} />
+      {!isCramped && <Avatar person={person} />}
       <Stack gap="none" grow>
         <Text variant="strong">{person.name}</Text>
         <Text variant="small">

@@ -39,7 +39,7 @@ export function PrintoutSheet({ title, compose, onHandedOver }: PrintoutSheetPro
       <Loaded query={query}>
         {(printout) => (
           <>
-            <LacksNotice printout={printout} onRetry={() => query.refetch()} />{' '}
+            <LacksNotice printout={printout} onRetry={() => query.refetch()} />
             <iframe
               ref={frame}
               title="Preview"
