@@ -95,6 +95,9 @@ test('a file that is no picture is refused, and a discarded scan leaves nothing'
   await capture(page, 'Camera', await photoOfPage(page, 'Addendum'))
   await capture(page, 'Photos', { ...pdfFile('notes.png', 'not a picture'), mimeType: 'image/png' })
   await expect(page.getByRole('alert')).toContainText('"notes.png" could not be read')
+  const poster = '<svg xmlns="http://www.w3.org/2000/svg" width="16000" height="16000"/>'
+  await capture(page, 'Photos', { ...pdfFile('poster.svg', poster), mimeType: 'image/svg+xml' })
+  await expect(page.getByRole('alert')).toContainText('"poster.svg" is too large')
   await expect(button(page, 'Save 1 page')).toBeVisible()
   await button(page, 'Discard').click()
   await button(page, 'Discard scan').click()

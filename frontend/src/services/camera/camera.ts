@@ -1,3 +1,4 @@
+import { photoSizeProblem } from '@deal-workspace/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import {
   getPendingResultAsync,
@@ -16,11 +17,13 @@ const MOST_PHOTOS_AT_ONCE = 20
 /** One at a time: each holds a full-size bitmap while it is converted. */
 async function photosOf({ assets }: ImagePickerResult, shape = PHOTO): Promise<Photo[]> {
   const photos: Photo[] = []
-  for (const { uri, fileName } of assets ?? []) {
+  for (const { uri, fileName, fileSize, width, height } of assets ?? []) {
+    const name = fileName ? `"${fileName}"` : 'The photo'
+    const problem = photoSizeProblem(name, fileSize ?? 0, width * height)
+    if (problem) throw new Error(problem)
     try {
       photos.push(await uprightPicture(uri, shape))
     } catch (cause) {
-      const name = fileName ? `"${fileName}"` : 'The photo'
       throw new Error(`${name} could not be read as a picture. Try a JPEG or PNG.`, { cause })
     }
   }
