@@ -6,7 +6,7 @@ const config: ExpoConfig = {
   name: 'Deal Workspace',
   slug: 'deal-workspace',
   scheme: 'dealworkspace',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   backgroundColor: canvas,

@@ -10,6 +10,7 @@ const inputs = [
   'frontend/src',
   'frontend/public/index.html',
   'frontend/app.config.ts',
+  'frontend/babel.config.js',
   'frontend/metro.config.js',
   'scripts/buildWeb.ts',
 ]
