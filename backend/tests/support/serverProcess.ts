@@ -28,6 +28,7 @@ export async function startServerProcess(env: Record<string, string>) {
   })
   return {
     url,
+    pid: child.pid!,
     /** Gives the exit code, or null where the signal ended it. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
       child.kill(signal)

@@ -3,7 +3,7 @@ import { dealFrom, recordTypes, type Role, type SyncTransport } from '@deal-work
 import { migrate } from '@/database/migrate'
 import { WorkspaceStore } from '@/database/workspaceStore'
 import { Api } from '@/services/api/api'
-import { syncOnce } from '@/services/sync'
+import { syncOnce } from '@/services/sync/syncOnce'
 import { emptyDatabase } from '../../../frontend/tests/sqlite/testStore'
 import type { TestUser } from '../support'
 

@@ -1,13 +1,21 @@
 import { refuse } from '../actions/refusal'
 import { statusFromSteps, stepsOf } from '../documents/routing'
 import { creditOffers, creditStanding } from '../inspection/credits'
-import type { Deal } from '../records'
+import type { Deal, RecordType } from '../records'
 
 /** A deal before and after one action, on the server. */
 export interface Step {
   before: Deal
   after: Deal
 }
+
+/** Only an action that writes one of these can fail the checks in this file. */
+export const clashingTypes: readonly RecordType[] = [
+  'transaction',
+  'participant',
+  'signatureStep',
+  'offer',
+]
 
 const repeatsIn = (keys: readonly string[]): number => keys.length - new Set(keys).size
 

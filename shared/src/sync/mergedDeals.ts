@@ -10,10 +10,12 @@ import {
   type AnyRecord,
   type Deal,
   type RecordSet,
+  type RecordType,
   type Workspace,
 } from '../records'
-import { checkClashes, checkStep } from './clashes'
-import type { PushedRow } from './protocol'
+import { checkClashes, checkStep, clashingTypes } from './clashes'
+import { isOfferNote } from './offers'
+import type { PushedAction, PushedRow } from './protocol'
 import type { ServerCopy } from './serverCopy'
 
 const ADDED_MEANWHILE = 'A teammate had added something that depends on it.'
@@ -34,21 +36,47 @@ export function affectsDependents({ type, record }: PushedRow): boolean {
   return type === 'property' || (type === 'person' && !record)
 }
 
-/** The deals whose rules must hold after these rows. Call it before they are applied. */
-export function affectedDeals(rows: readonly PushedRow[], copy: ServerCopy): Set<string> {
-  return new Set(
+function affectedDeals(rows: readonly PushedRow[], copy: ServerCopy): Set<string> {
+  const dependedOn = new Set(
     rows.flatMap((row) => {
-      if (row.transactionId) return row.transactionId
-      if (changesCounting(row, copy.workspace)) return copy.dealsDependingOn(copy.workspaceId)
-      return affectsDependents(row) ? copy.dealsDependingOn(row.id) : []
+      if (changesCounting(row, copy.workspace)) return copy.workspaceId
+      return affectsDependents(row) ? row.id : []
     }),
   )
+  return new Set([
+    ...rows.flatMap(({ transactionId }) => transactionId ?? []),
+    ...[...dependedOn].flatMap((id) => copy.dealsDependingOn(id)),
+  ])
 }
 
-function checkLinks(records: RecordSet, deletedIds: ReadonlySet<string>): void {
+/** What an action does to one deal on the server. */
+export interface Merge {
+  transactionId: string
+  /** Left out where the deal is new, or the action cannot clash with it. */
+  before: Deal | undefined
+  deletedIds: ReadonlySet<string>
+  writtenTypes: ReadonlySet<RecordType>
+  /** False for an offer to a restored server, which sums up many actions. */
+  isOneStep: boolean
+}
+
+/** The deals whose rules must hold after an action. Call it before its rows are applied. */
+export function mergesOf({ rows, entries }: PushedAction, copy: ServerCopy): Merge[] {
+  const deletedIds = new Set(rows.filter(({ record }) => !record).map(({ id }) => id))
+  const writtenTypes = new Set(rows.map(({ type }) => type))
+  const mayClash = clashingTypes.some((type) => writtenTypes.has(type))
+  const isOneStep = !entries.some(isOfferNote)
+  return [...affectedDeals(rows, copy)].map((transactionId) => {
+    const before = mayClash ? dealFrom(copy.snapshotOf(transactionId).records) : undefined
+    return { transactionId, before, deletedIds, writtenTypes, isOneStep }
+  })
+}
+
+/** Unless something was deleted, only the written records can have a link that leads nowhere. */
+function checkLinks(records: RecordSet, { deletedIds, writtenTypes }: Merge): void {
   for (const { from, field, to } of linkFields) {
+    if (deletedIds.size === 0 && !writtenTypes.has(from)) continue
     const sources: readonly AnyRecord[] = records[from]
-    if (sources.length === 0) continue
     const targets = new Set(records[to].map(({ id }) => id))
     const missing = sources
       .flatMap((record) => linkedIds(record, field))
@@ -60,13 +88,13 @@ function checkLinks(records: RecordSet, deletedIds: ReadonlySet<string>): void {
   }
 }
 
-/** What an action has done to one deal on the server. */
-export interface Merge {
-  id: string
-  before: Deal | undefined
-  deletedIds: ReadonlySet<string>
-  /** False for an offer to a restored server, which sums up many actions. */
-  isOneStep: boolean
+/** Plain edits of one deal, summed up so that its rules run once. Undefined where `next` is not one. */
+export function summed(earlier: Merge | undefined, next: Merge): Merge | undefined {
+  if (next.before || next.deletedIds.size > 0) return undefined
+  return {
+    ...next,
+    writtenTypes: new Set([...(earlier?.writtenTypes ?? []), ...next.writtenTypes]),
+  }
 }
 
 /**
@@ -74,10 +102,11 @@ export interface Merge {
  * regenerate in it, such as a deadline that was counted from terms that have since changed.
  */
 export function settleMerged(
-  { id: transactionId, before, deletedIds, isOneStep }: Merge,
+  merge: Merge,
   copy: ServerCopy,
   context: ActionContext,
 ): Pick<Applied<void>, 'changes' | 'entries'> {
+  const { transactionId, before, deletedIds, isOneStep } = merge
   const snapshot = copy.snapshotOf(transactionId)
   const { records } = snapshot
   if (records.transaction.length === 0) {
@@ -85,7 +114,7 @@ export function settleMerged(
       refuse(deletedIds.has(transactionId) ? ADDED_MEANWHILE : DEAL_GONE)
     return { changes: [], entries: [] }
   }
-  checkLinks(records, deletedIds)
+  checkLinks(records, merge)
   if (records.terms.length > 1) refuse('A deal has one set of terms.')
   const after = dealFrom(records) ?? refuse(DEAL_GONE)
   if (before) checkClashes({ before, after })

@@ -1,11 +1,10 @@
 import { Refusal, refusalOf, refuse } from '../actions/refusal'
 import type { ActionContext, Tombstone } from '../actions/types'
-import { dealFrom, fileKeysOf, type ActivityEntry, type AnyRecord } from '../records'
+import { fileKeysOf, type ActivityEntry, type AnyRecord } from '../records'
 import { authorise } from './authorise'
 import { standingOf } from './conflicts'
 import { editsAfter, lossesTo } from './fieldEdits'
-import { affectedDeals, checkProperties, settleMerged, type Merge } from './mergedDeals'
-import { isOfferNote } from './offers'
+import { checkProperties, mergesOf, settleMerged, summed, type Merge } from './mergedDeals'
 import { overwrittenEntries, type Loss } from './overwritten'
 import {
   NO_ACTION,
@@ -29,11 +28,14 @@ export class PushJudge {
   readonly records = new Map<string, RecordItem>()
   readonly entries: EntryItem[] = []
   readonly receipts: Receipt[] = []
+  private readonly postponed = new Map<string, Merge>()
 
   constructor(
     private readonly held: Held,
     private readonly context: ActionContext,
     private readonly nextNumber: () => number,
+    /** Leaves the rules of plainly edited deals to `finish`. */
+    private readonly postpones: boolean,
   ) {}
 
   /** The files that the stored records and entries name. */
@@ -57,6 +59,18 @@ export class PushJudge {
     this.held.receipts.set(id, receipt)
     this.receipts.push(receipt)
     return verdict
+  }
+
+  /** False where something failed with rules postponed, so that it is not known which action to blame. */
+  finish(): boolean {
+    if (this.postponed.size === 0) return true
+    if (this.receipts.some(({ status }) => status === 409)) return false
+    const recounted = refusalOf(() =>
+      [...this.postponed.values()].flatMap((merge) => this.regenerate(merge)),
+    )
+    if (recounted instanceof Refusal) return false
+    this.keep(recounted)
+    return true
   }
 
   /** A row that was built on one that agreed is built on the server's copy. */
@@ -101,11 +115,7 @@ export class PushJudge {
   private apply(action: PushedAction): Receipt['agreedWith'] {
     const { copy, receipts } = this.held
     const { rows } = action
-    const deals = [...affectedDeals(rows, copy)].map((id) => ({
-      id,
-      before: dealFrom(copy.snapshotOf(id).records),
-    }))
-    const deletedIds = new Set(rows.filter(({ record }) => !record).map(({ id }) => id))
+    const merges = mergesOf(action, copy)
     const propertyIds = rows.flatMap(({ type, id }) => {
       const current = type === 'transaction' && copy.item(id)
       return type === 'property' ? id : (current && outsideLinkOf(current)) || []
@@ -125,15 +135,22 @@ export class PushJudge {
     }
 
     checkProperties(propertyIds, copy)
-    const isOneStep = !action.entries.some(isOfferNote)
-    const recounted = deals.flatMap((deal) => this.regenerate({ ...deal, deletedIds, isOneStep }))
-    for (const item of copy.commit()) this.records.set(item.id, item)
-    this.addEntries([
+    const recounted = merges.flatMap((merge) => {
+      const sum = this.postpones && summed(this.postponed.get(merge.transactionId), merge)
+      if (sum) this.postponed.set(merge.transactionId, sum)
+      return sum ? [] : this.regenerate(merge)
+    })
+    this.keep([
       ...action.entries.map((entry) => this.signed(entry)),
       ...recounted,
       ...overwrittenEntries(losses, TEAMMATE_WON, action, this.held, this.context),
     ])
     return agreedWith
+  }
+
+  private keep(entries: readonly ActivityEntry[]): void {
+    for (const item of this.held.copy.commit()) this.records.set(item.id, item)
+    this.addEntries(entries)
   }
 
   /** What the rules regenerate keeps its last writer, so that it conflicts with nobody's edit. */

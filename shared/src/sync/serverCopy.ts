@@ -3,6 +3,7 @@ import {
   linkedIds,
   linkFields,
   recordSetOf,
+  recordTypes,
   transactionIdOf,
   type AnyRecord,
   type Deadline,
@@ -14,11 +15,15 @@ import type { Receipt, RecordItem, Teammate } from './protocol'
 
 type Placed = Pick<RecordItem, 'type' | 'record'>
 
-const outwardLinks = linkFields.filter(({ to }) => to === 'person' || to === 'property')
+const outwardLinks = new Map(
+  linkFields
+    .filter(({ to }) => to === 'person' || to === 'property')
+    .map((link) => [link.from, link]),
+)
 
 /** The person or property that a deal's record names. No record names more than one. */
 export function outsideLinkOf({ type, record }: Placed): string | undefined {
-  const link = record && outwardLinks.find(({ from }) => from === type)
+  const link = record && outwardLinks.get(type)
   return link ? linkedIds(record, link.field)[0] : undefined
 }
 
@@ -71,22 +76,22 @@ export class ServerCopy {
 
   /** One deal as an action on a device would load it. */
   snapshotOf(transactionId: string): Snapshot {
-    const inside = [transactionId, this.workspaceId].flatMap((id) => [
-      ...(this.groups.get(id)?.values() ?? []),
-    ])
-    const outside = [...new Set(inside.map(outsideLinkOf))].flatMap(
-      (id) => (id && this.items.get(id)) || [],
-    )
-    const byType = new Map<RecordType, AnyRecord[]>()
-    for (const { type, record } of [...inside, ...outside]) {
-      if (!record) continue
-      if (!byType.has(type)) byType.set(type, [])
-      byType.get(type)?.push(record)
+    const byType = new Map(recordTypes.map((type) => [type, [] as AnyRecord[]]))
+    const tombstones: RecordItem[] = []
+    const outsideIds = new Set<string | undefined>()
+    for (const groupId of [transactionId, this.workspaceId]) {
+      for (const item of this.groups.get(groupId)?.values() ?? []) {
+        if (item.record) byType.get(item.type)?.push(item.record)
+        else tombstones.push(item)
+        outsideIds.add(outsideLinkOf(item))
+      }
     }
-    return {
-      records: recordSetOf((type) => byType.get(type) ?? []),
-      tombstones: inside.filter(({ record }) => !record),
+    for (const id of outsideIds) {
+      const item = id && this.items.get(id)
+      if (item && item.record && !groupOf(item, this.workspaceId))
+        byType.get(item.type)?.push(item.record)
     }
+    return { records: recordSetOf((type) => byType.get(type) ?? []), tombstones }
   }
 
   put(item: RecordItem): void {

@@ -6,6 +6,7 @@ import {
   type FileItem,
   type PushRequest,
   type PushResponse,
+  type ReadAction,
 } from '@deal-workspace/shared'
 import type { Db } from '../../db'
 import { feedKeyOf, type FeedRepository } from '../../repositories/feed'
@@ -19,6 +20,26 @@ async function filesNewlyAwaited(feed: FeedRepository, keys: string[]): Promise<
   return files.filter((file) => !known.has(feedKeyOf(file)))
 }
 
+/** Most pushes are sound, so each deal's rules first run once for all of its edits. */
+async function judgeAll(
+  writer: FeedWriter,
+  actor: Actor,
+  pushed: readonly ReadAction[],
+  postpones: boolean,
+): Promise<{ judge: PushJudge; answers: ActionAnswer[] }> {
+  const held = await loadHeld(writer.feed, pushed)
+  const judge = new PushJudge(held, contextFor(actor), writer.nextNumber, postpones)
+  const verdicts = pushed.map((action) => ({ action, verdict: judge.judge(action) }))
+  if (!judge.finish()) return judgeAll(writer, actor, pushed, false)
+
+  const answers = verdicts.map(({ action, verdict: { status, message } }): ActionAnswer => {
+    const refusedIds = status === 200 ? [] : action.recordIds
+    const current = refusedIds.flatMap((id) => held.copy.item(id) ?? [])
+    return { id: action.id, status, message, current }
+  })
+  return { judge, answers }
+}
+
 /** Judges and stores a device's actions in one transaction, which commits before any is answered. */
 export function push(db: Db, actor: Actor, request: PushRequest): Promise<PushResponse> {
   const { workspaceId } = request
@@ -30,21 +51,13 @@ export function push(db: Db, actor: Actor, request: PushRequest): Promise<PushRe
     const cursor = await readCursor(request.since, feed, writer.state)
     if (!cursor) return { isRestored: true }
 
-    const held = await loadHeld(feed, pushed)
-    const judge = new PushJudge(held, contextFor(actor), writer.nextNumber)
-    const verdicts = pushed.map((action) => ({ action, ...judge.judge(action) }))
+    const { judge, answers } = await judgeAll(writer, actor, pushed, pushed.length > 1)
     await feed.addReceipts(judge.receipts)
     await writer.publish([
       ...judge.records.values(),
       ...judge.entries,
       ...(await filesNewlyAwaited(feed, judge.fileKeys)),
     ])
-
-    const answers = verdicts.map(({ action, status, message }): ActionAnswer => {
-      const refusedIds = status === 200 ? [] : action.recordIds
-      const current = refusedIds.flatMap((id) => held.copy.item(id) ?? [])
-      return { id: action.id, status, message, current }
-    })
     return { cursor: writeCursor({ ...cursor, ...writer.state }), answers }
   })
 }
