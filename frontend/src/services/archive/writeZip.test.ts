@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto'
+import { crc32 } from 'node:zlib'
 import { expect, test } from 'vitest'
 import { CHUNK_BYTES } from './letScreenAnswer'
 import { zipEntries } from './readZip'
 import { writeZip } from './writeZip'
-import { archiveEnding, crc32, headersOf } from './zipRecords'
+import { archiveEnding, headersOf } from './zipRecords'
 
 /** zip.js reads back each archive, which is `gap` empty bytes and then `tail`. */
 const entriesOf = (tail: Buffer, gap = 0) =>
@@ -53,7 +54,7 @@ test('an archive lists more files than a plain ZIP can count', async () => {
 
 test.each([2 ** 32 - 45, 2 ** 32 - 1, 5e9])('a file at offset %d is found', async (offset) => {
   const bytes = Buffer.from('far')
-  const entry = { path: 'a', size: bytes.length, crc: crc32(bytes, 0), modifiedAt: new Date() }
+  const entry = { path: 'a', size: bytes.length, crc: crc32(bytes), modifiedAt: new Date() }
   const { local, listing } = headersOf({ ...entry, offset })
   const start = offset + local.length + bytes.length
   const ending = archiveEnding(1, start, start + listing.length)

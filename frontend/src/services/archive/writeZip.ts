@@ -1,6 +1,7 @@
+import { buf as crc32 } from 'crc-32'
 import type { Bytes } from '../files/types'
 import { CHUNK_BYTES, letScreenAnswer } from './letScreenAnswer'
-import { archiveEnding, crc32, headersOf } from './zipRecords'
+import { archiveEnding, headersOf } from './zipRecords'
 
 const DIRECTORY_BLOCK_BYTES = 64 * 1024
 
@@ -32,7 +33,7 @@ export async function writeZip<Result>(
 
   const result = await fill(async (path, bytes) => {
     let crc = 0
-    await inChunks(bytes, (chunk) => (crc = crc32(chunk, crc)))
+    await inChunks(bytes, (chunk) => (crc = crc32(chunk, crc) >>> 0))
     const { local, listing } = headersOf({ path, size: bytes.length, crc, offset, modifiedAt })
     await write(local)
     await write(bytes)

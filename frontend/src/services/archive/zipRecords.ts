@@ -19,19 +19,6 @@ function littleEndian(fields: readonly Field[]): number[] {
   )
 }
 
-const crcTable = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte
-  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1
-  return crc
-})
-
-/** Carries on from the CRC-32 of the bytes before these. */
-export function crc32(bytes: Uint8Array, before: number): number {
-  let crc = ~before
-  for (let at = 0; at < bytes.length; at++) crc = crcTable[(crc ^ bytes[at]!) & 0xff]! ^ (crc >>> 8)
-  return ~crc >>> 0
-}
-
 export interface StoredEntry {
   path: string
   /** Under 4 GB. */
