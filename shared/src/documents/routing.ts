@@ -6,11 +6,16 @@ import {
   type SignatureStep,
 } from '../records'
 import { countOf, daysBetween, listInWords, wallClockAt, type DateString } from '../values'
+import { grouped } from '../values/grouped'
+
+const inTurn = (left: SignatureStep, right: SignatureStep): number => left.position - right.position
 
 export function stepsOf(deal: Deal, documentId: string): SignatureStep[] {
-  return deal.signatureSteps
-    .filter((step) => step.documentId === documentId)
-    .sort((left, right) => left.position - right.position)
+  return deal.signatureSteps.filter((step) => step.documentId === documentId).sort(inTurn)
+}
+
+export function stepsByDocument({ signatureSteps }: Deal): Map<string, SignatureStep[]> {
+  return grouped([...signatureSteps].sort(inTurn), ({ documentId }) => documentId)
 }
 
 export function statusFromSteps(steps: readonly SignatureStep[]): DocumentStatus {

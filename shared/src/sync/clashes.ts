@@ -1,7 +1,7 @@
 import { refuse } from '../actions/refusal'
-import { statusFromSteps, stepsOf } from '../documents/routing'
+import { statusFromSteps, stepsByDocument } from '../documents/routing'
 import { creditOffers, creditStanding } from '../inspection/credits'
-import type { Deal, RecordType } from '../records'
+import type { Deal, RecordType, SignatureStep } from '../records'
 
 /** A deal before and after one action, on the server. */
 export interface Step {
@@ -39,20 +39,21 @@ export function checkClashes({ before, after }: Step): void {
   }
 }
 
+const tally = (steps: readonly SignatureStep[]): string =>
+  steps
+    .map(({ status }) => status)
+    .sort()
+    .join()
+
 /** A status can be set by hand, so it is only as the signers change that it must follow them. */
 function checkSigning({ before, after }: Step): void {
-  const signersIn = (deal: Deal, id: string): string =>
-    stepsOf(deal, id)
-      .map(({ status }) => status)
-      .sort()
-      .join()
-  const signedIds = new Set(
-    [...before.signatureSteps, ...after.signatureSteps].map(({ documentId }) => documentId),
-  )
+  const [stepsBefore, stepsAfter] = [stepsByDocument(before), stepsByDocument(after)]
+  const statuses = new Map(before.documents.map(({ id, status }) => [id, status]))
   for (const { id, status } of after.documents) {
-    if (!signedIds.has(id) || signersIn(before, id) === signersIn(after, id)) continue
-    const [earlier, due] = [before, after].map((deal) => statusFromSteps(stepsOf(deal, id)))
-    const held = before.documents.find((document) => document.id === id)?.status
+    const [from, to] = [stepsBefore.get(id) ?? [], stepsAfter.get(id) ?? []]
+    if (tally(from) === tally(to)) continue
+    const [earlier, due] = [statusFromSteps(from), statusFromSteps(to)]
+    const held = statuses.get(id)
     const isUnmoved = status === held && (earlier === due || held === 'void')
     if (held && status !== due && !isUnmoved)
       refuse('A teammate had changed the signers of this document.')

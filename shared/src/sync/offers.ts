@@ -1,5 +1,6 @@
 import type { ActionContext } from '../actions/types'
 import type { ActivityEntry } from '../records'
+import { grouped } from '../values/grouped'
 import type { PushedAction, PushedRow } from './protocol'
 
 const ENTRIES_PER_ACTION = 500
@@ -44,16 +45,6 @@ function noteOf(row: PushedRow, id: string, { actor, now, newId }: ActionContext
     importedBy: null,
     fileKey: null,
   }
-}
-
-function grouped<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>()
-  for (const item of items) {
-    const key = keyOf(item)
-    if (!groups.has(key)) groups.set(key, [])
-    groups.get(key)?.push(item)
-  }
-  return groups
 }
 
 /** People and settings first, then each deal whole, then deleted people, then rows that lose. */

@@ -21,10 +21,7 @@ export const MAX_ACTION_CHARACTERS = 8_000_000
 /** The base of a record that no action has written yet. */
 export const NO_ACTION = '00000000-0000-0000-0000-000000000000'
 
-const versionField = z
-  .int()
-  .min(1)
-  .max(2 ** 30)
+const versionField = z.int().min(1)
 
 const pushedRowSchema = z.object({
   type: z.enum(recordTypes),

@@ -20,6 +20,8 @@ import { outsideLinkOf, type Held } from './serverCopy'
 const TEAMMATE_WON = 'A teammate changed the same record.'
 const FOLLOWED_A_REFUSAL = 'It followed from a change that was not kept.'
 const RECOUNTED = 'Brought into line with a teammate’s change'
+/** Keeps one row from using up a record's versions, after which nobody could edit it. */
+const LONGEST_LEAP = 1_000_000
 
 type Ruling = Verdict & Pick<Receipt, 'agreedWith'>
 
@@ -165,7 +167,8 @@ export class PushJudge {
   private put(row: Tombstone, record: AnyRecord | null, writtenBy: string): void {
     const { type, id, transactionId, dismissed } = row
     const current = this.held.copy.item(id)
-    const version = Math.max(row.version, (current?.version ?? 0) + 1)
+    const least = (current?.version ?? 0) + 1
+    const version = Math.min(Math.max(row.version, least), least + LONGEST_LEAP)
     const isNew = !current || (record !== null && current.record === null)
     const item: RecordItem = {
       type,
