@@ -15,12 +15,14 @@ import {
 import { withDateMoves } from './dateMoves'
 import { parseTime } from './parseTime'
 import { standingOf } from './standing'
-import { explainDate } from './working'
+import { milestonesOnOffer, suitsDeal } from './templates'
+import { explainDate, wordPeriodUnit } from './working'
 
 let workspace: MemoryWorkspace
 let transactionId: string
 const run = (action, input) => workspace.run(action, { transactionId, ...input })
 const setTerms = (terms) => run(saveTerms, { terms })
+const unbroken = (text: string) => text.replaceAll('_', '\u00a0')
 const deal = () => workspace.deal(transactionId)
 const deadline = (source: string) => deal().deadlines.find((one) => one.source === source)!
 const dates = () =>
@@ -52,12 +54,34 @@ test('by default a contingency is acceptance plus calendar days, even onto a hol
 test("a date follows the deal's counting and the workspace's holidays, and shows its working", () => {
   run(setCounting, { countUnit: 'calendar', countRoll: 'next' })
   expect(explainDate(deadline('inspection'), deal())).toBe(
-    'Acceptance Jun 18 + 15 days = Fri Jul 3, Independence Day (observed) → Mon Jul 6',
+    unbroken('Acceptance Jun_18 + 15 days = Fri_Jul_3, Independence Day (observed) → Mon_Jul_6'),
   )
   workspace.run(addHoliday, { date: '2026-07-06', name: 'State day' })
   expect(dates().inspection).toBe('2026-07-07')
   workspace.run(removeHoliday, { date: '2026-07-03', name: 'Independence Day (observed)' })
   expect(dates().inspection).toBe('2026-07-03')
+})
+
+test('a milestone names the days that count for it', () => {
+  run(setCounting, { countUnit: 'business', countRoll: 'none' })
+  const units = milestonesOnOffer(deal()).map(({ source, period }) => [
+    source,
+    wordPeriodUnit(period, deal()),
+  ])
+  expect(Object.fromEntries(units)).toMatchObject({
+    earnestMoney: 'Business days after acceptance',
+    closingDisclosure: 'Days before closing, skipping Sundays and holidays',
+    walkthrough: 'Days before closing',
+  })
+})
+
+test('a cash land deal starts with no milestone for a loan or a building', () => {
+  transactionId = workspace.addDeal({ type: 'land' })
+  setTerms({ financingType: 'cash' })
+  const ticked = milestonesOnOffer(deal()).filter((milestone) => suitsDeal(milestone, deal()))
+  expect(ticked.map(({ source }) => source).join(' ')).toBe(
+    'earnestMoney disclosures title walkthrough possession',
+  )
 })
 
 test('another country recounts with its holidays', () => {

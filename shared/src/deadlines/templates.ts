@@ -76,6 +76,7 @@ export function milestonesOnOffer({ terms, deadlines }: Deal): DeadlineTemplate[
 /** Whether a milestone starts out ticked. */
 export function suitsDeal(milestone: DeadlineTemplate, deal: Deal): boolean {
   if (milestone.source === 'association') return deal.property.type === 'condo'
+  if (milestone.source === 'repairResponse') return deal.property.type !== 'land'
   if (milestone.source === 'closingDisclosure') {
     return deal.workspace.country === 'US' && deal.terms.financingType !== 'cash'
   }

@@ -13,6 +13,11 @@ type CountingBasis = HolidayRegion & Pick<Deal, 'terms'>
 
 const MOST_NAMED_HOLIDAYS = 2
 
+/** No-break spaces, since a day that wraps away from its month reads as another number. */
+function wholeDate(date: DateString, style: 'short' | 'weekday'): string {
+  return formatDate(date, style).replace(/ /g, '\u00a0')
+}
+
 /** How a deadline is counted or, if it is fixed, how it was. */
 export function periodOf({ anchor, offsetDays, countUnit, countRoll }: Deadline): Period | null {
   return anchor && offsetDays !== null ? { anchor, offsetDays, countUnit, countRoll } : null
@@ -48,6 +53,14 @@ export function wordPeriod({ anchor, offsetDays }: Pick<Period, 'anchor' | 'offs
   return `${countOf(Math.abs(offsetDays), 'day')} ${offsetDays < 0 ? 'before' : 'after'} ${anchor}`
 }
 
+/** "Business days after acceptance": names the days that count, beside a box for their number. */
+export function wordPeriodUnit(period: Period, { terms }: Pick<Deal, 'terms'>): string {
+  const unit = unitUsed(period.countUnit ?? terms.countUnit, period.offsetDays)
+  const direction = `${period.offsetDays < 0 ? 'before' : 'after'} ${period.anchor}`
+  if (unit === 'disclosure') return `Days ${direction}, skipping Sundays and holidays`
+  return `${unit === 'business' ? 'Business days' : 'Days'} ${direction}`
+}
+
 /** The holidays that made a count longer. One on a day that is skipped anyway did not. */
 function skippedHolidays(count: DayCount, due: DateString, region: HolidayRegion): string[] {
   const plainStep = { ...count, days: Math.sign(count.days), holidays: new Set<DateString>() }
@@ -63,11 +76,11 @@ function skippedHolidays(count: DayCount, due: DateString, region: HolidayRegion
 function wordCount(count: DayCount, due: DateString, region: HolidayRegion): string {
   const unit = unitUsed(count.unit, count.days)
   const length = Math.abs(count.days)
-  const end = formatDate(due, 'weekday')
+  const end = wholeDate(due, 'weekday')
   if (unit === 'calendar') {
     const unrolled = shiftDate(count.from, count.days)
     if (unrolled === due) return `${countOf(length, 'day')} = ${end}`
-    const landing = [formatDate(unrolled, 'weekday'), holidayOn(region, unrolled)].filter(Boolean)
+    const landing = [wholeDate(unrolled, 'weekday'), holidayOn(region, unrolled)].filter(Boolean)
     return `${countOf(length, 'day')} = ${landing.join(', ')} → ${end}`
   }
   const holidays = skippedHolidays({ ...count, unit }, due, region)
@@ -85,7 +98,7 @@ export function workingOf(period: Period, deal: CountingBasis): string {
   if (!count) return `${wordPeriod(period)}, once that date is in Terms`
   const due = countDays(count)
   if (count.days === 0 && due === count.from) return wordPeriod(period)
-  const start = `${anchorLabels[period.anchor]} ${formatDate(count.from, 'short')}`
+  const start = `${anchorLabels[period.anchor]} ${wholeDate(count.from, 'short')}`
   const working = `${start} ${count.days < 0 ? '−' : '+'} ${wordCount(count, due, deal)}`
   const unlisted = [count.from, due].find((date) => !hasHolidayTable(date))
   return unlisted ? `${working}. No holidays are listed for ${unlisted.slice(0, 4)}` : working

@@ -9,6 +9,7 @@ import {
   offsetToward,
   suitsDeal,
   typedDays,
+  wordPeriodUnit,
   type DeadlineTemplate,
   type Period,
 } from '@deal-workspace/shared'
@@ -43,7 +44,11 @@ function MilestoneRow({ offer, onChange }: MilestoneRowProps): ReactElement {
   return (
     <Row
       title={offer.title}
-      subtitle={isFromTerms ? 'From Terms, deleted earlier' : `Days ${direction}`}
+      subtitle={
+        isFromTerms
+          ? 'From Terms, deleted earlier'
+          : wordPeriodUnit(period?.offsetDays ? period : offer.period, deal)
+      }
       before={
         <Checkbox
           edits
