@@ -50,7 +50,7 @@ it.each([
     'buyer',
     'cash',
     'condition boundaries access',
-    'contract deposit disclosures contingencies title funds insurance settlement wire keys recorded',
+    'contract deposit disclosures contingencies title funds insurance settlement wire gateKeys recorded',
   ],
 ] as const)('fits the lists to a %s for a %s paying %s', (type, side, financing, walk, closing) => {
   const { keys, finance } = dealWith({ type, side })

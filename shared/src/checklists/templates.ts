@@ -45,7 +45,8 @@ const templates: Record<Checklist, Record<string, [text: string, fits: Fits]>> =
     deed: ['Deed prepared and signed', seller],
     settlement: ['Settlement figures checked', always],
     wire: ['Wire instructions verified by phoning a known number', always],
-    keys: ['Keys and utilities handed over', always],
+    keys: ['Keys and utilities handed over', building],
+    gateKeys: ['Possession and any gate keys handed over', land],
     recorded: ['Funded and recorded', always],
   },
 }
