@@ -72,7 +72,7 @@ describe('suggestions', () => {
 
   it.each([
     ['terms.price', '100000001', /at most 100,000,000/],
-    ['terms.loanAmount', '500000', /more than the price/],
+    ['terms.loanAmount', '500000', /loan of 500,000 is more than the price of 400,000/],
     ['terms.closingDate', '2025-03-01', /before acceptance/],
     ['terms.contingencies.inspection', '400', /0 to 365/],
   ])('refuse %s = %s as typing would, and stay proposed', (target, value, message) => {

@@ -1,7 +1,7 @@
 import { refuse } from '../actions/refusal'
 import type { DealRules } from '../actions/types'
 import type { AgreedTerms } from '../records'
-import { formatDate } from '../values'
+import { formatAmount, formatDate } from '../values'
 
 export function checkTerms({
   priceCents,
@@ -14,7 +14,10 @@ export function checkTerms({
     refuse('A cash deal has no loan. Change the financing first.', 'loanAmountCents')
   }
   if (priceCents !== null && loanAmountCents && loanAmountCents > priceCents) {
-    refuse('The loan is more than the price. Enter it without financed fees.', 'loanAmountCents')
+    refuse(
+      `A loan of ${formatAmount(loanAmountCents)} is more than the price of ${formatAmount(priceCents)}. Lower the loan, and enter it without financed fees.`,
+      'loanAmountCents',
+    )
   }
   if (acceptanceDate && closingDate && closingDate < acceptanceDate) {
     refuse(`Closing cannot be before acceptance (${formatDate(acceptanceDate)}).`, 'closingDate')

@@ -44,7 +44,7 @@ function RepairFacts({ repair }: { repair: Repair }): ReactElement {
   return (
     <Card>
       <Inline wrap alignTop gap="md">
-        <Figure label="Date" value={workDays(deal, repair) ?? 'Not set'} />
+        <Figure label="Work date" value={workDays(deal, repair) ?? 'Not set'} />
         {bid ? (
           <Figure
             label={`${payer} pays`}
