@@ -1,9 +1,17 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react'
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { View, type ViewProps } from 'react-native'
 import { makeStyles, radius, space } from '@/theme'
 import { Inline, Stack } from './Layout'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { useAfterPaint } from './useAfterPaint'
 
 interface CardProps extends Pick<ViewProps, 'style' | 'role' | 'aria-label'> {
   /** Makes the whole card one button, so it can hold no other. */
@@ -21,12 +29,21 @@ export function Card({ onPress, style, ...rest }: CardProps): ReactElement {
   )
 }
 
-/** A card of rows, with a line between each. */
-export function RowCard({ children }: { children: ReactNode }): ReactElement {
+interface RowCardProps {
+  /** How many of its rows fill a phone's screen. */
+  screenful?: number
+  children: ReactNode
+}
+
+/** A card of rows, with a line between each. A long one is drawn a screenful at a time. */
+export function RowCard({ screenful = 16, children }: RowCardProps): ReactElement {
   const styles = useStyles()
+  const rows = Children.toArray(children)
+  const [limit, setLimit] = useState(screenful)
+  useAfterPaint(rows.length > limit ? limit : null, () => setLimit(limit + screenful))
   return (
     <View style={styles.card}>
-      {Children.toArray(children).map((row, position) => (
+      {rows.slice(0, limit).map((row, position) => (
         <Fragment key={isValidElement(row) ? row.key : position}>
           {position > 0 && <View style={styles.divider} />}
           {row}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, space, tint, usePalette, type Tone } from '@/theme'
 import { Icon, type IconShape } from './Icon'
@@ -10,7 +10,11 @@ export interface ChipProps {
   icon?: IconShape
 }
 
-export function Chip({ label, tone = 'secondary', icon }: ChipProps): ReactElement {
+export const Chip = memo(function Chip({
+  label,
+  tone = 'secondary',
+  icon,
+}: ChipProps): ReactElement {
   return (
     <View style={[styles.chip, { backgroundColor: tint(usePalette()[tone]) }]}>
       {icon && <Icon shape={icon} tone={tone} size={12} />}
@@ -19,7 +23,7 @@ export function Chip({ label, tone = 'secondary', icon }: ChipProps): ReactEleme
       </Text>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { memo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { radius, size, tint, usePalette, type Tone } from '@/theme'
 
 export type IconShape = LucideIcon
@@ -11,34 +11,30 @@ interface IconProps {
   size?: number
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   shape: Shape,
   tone = 'secondary',
   size: side = size.icon,
 }: IconProps): ReactElement {
-  const color = usePalette()[tone]
-  return (
-    <View aria-hidden>
-      <Shape color={color} size={side} />
-    </View>
-  )
-}
+  return <Shape aria-hidden color={usePalette()[tone]} size={side} style={keepsItsSize} />
+})
 
 /** An icon on a tinted square. */
-export function IconTile({ shape, tone = 'accent', size: side = 36 }: IconProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  shape,
+  tone = 'accent',
+  size: side = 36,
+}: IconProps): ReactElement {
   const backgroundColor = tint(usePalette()[tone])
   return (
-    <View
-      style={{
-        width: side,
-        height: side,
-        borderRadius: radius.input,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor,
-      }}
-    >
+    <View style={[styles.tile, { width: side, height: side, backgroundColor }]}>
       <Icon shape={shape} tone={tone} size={side / 2} />
     </View>
   )
-}
+})
+
+const keepsItsSize = { flexShrink: 0 }
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.input, alignItems: 'center', justifyContent: 'center' },
+})

@@ -1,5 +1,5 @@
 import { createContext, type ReactElement } from 'react'
-import { View, type ViewProps } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import { space, type Space } from '@/theme'
 
 /** True in a column so narrow that words would break. Pages and rows then drop their trimmings. */
@@ -11,10 +11,8 @@ interface LayoutProps extends ViewProps {
   grow?: boolean
 }
 
-const gapOf = (gap: Space | 'none'): number => (gap === 'none' ? 0 : space[gap])
-
 export function Stack({ gap = 'md', grow, style, ...rest }: LayoutProps): ReactElement {
-  return <View style={[{ gap: gapOf(gap) }, grow && { flex: 1 }, style]} {...rest} />
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />
 }
 
 interface InlineProps extends LayoutProps {
@@ -35,10 +33,12 @@ export function Inline({
   return (
     <View
       style={[
-        { flexDirection: 'row', alignItems: alignTop ? 'flex-start' : 'center', gap: gapOf(gap) },
-        grow && { flex: 1 },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
+        styles.inline,
+        gaps[gap],
+        alignTop && styles.alignTop,
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
         style,
       ]}
       {...rest}
@@ -50,3 +50,15 @@ export function Inline({
 export function Inert({ when, ...rest }: ViewProps & { when: boolean }): ReactElement {
   return <View {...(when && { 'aria-hidden': true, inert: true })} collapsable={false} {...rest} />
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...space, none: 0 }).map(([name, gap]) => [name, { gap }])),
+)
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  alignTop: { alignItems: 'flex-start' },
+  grow: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+})

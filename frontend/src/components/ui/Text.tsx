@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { typeScale, usePalette, type TextVariant, type Tone } from '@/theme'
+import { memo, type ReactElement } from 'react'
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { makeStyles, tones, typeScale, type TextVariant, type Tone } from '@/theme'
 
 const defaultTones: Record<TextVariant, Tone> = {
   display: 'heading',
@@ -25,7 +25,7 @@ export interface TextProps extends NativeTextProps {
   pinned?: boolean
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   level,
@@ -34,18 +34,25 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const color = usePalette()[tone ?? defaultTones[variant]]
+  const ink = useInks()[tone ?? defaultTones[variant]]
   return (
     <NativeText
       maxFontSizeMultiplier={pinned ? 1.3 : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[
-        typeScale[variant],
-        { color, flexShrink: 1 },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], styles.text, ink, centered && styles.centered, style]}
       {...rest}
     />
   )
-}
+})
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+})
+
+const useInks = makeStyles((palette) =>
+  Object.fromEntries(
+    [...tones, 'onAccent' as const].map((tone) => [tone, { color: palette[tone] }]),
+  ),
+)

@@ -90,7 +90,7 @@ export function DeadlinesSection(): ReactElement {
         return (
           members.length > 0 && (
             <Group key={title} title={title}>
-              <RowCard>
+              <RowCard screenful={5}>
                 {members.map((deadline) => (
                   <DeadlineRow key={deadline.id} deadline={deadline} now={now} />
                 ))}

@@ -2,7 +2,7 @@ import { localityOf, sections } from '@deal-workspace/shared'
 import { useLocalSearchParams } from 'expo-router'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Printer from 'lucide-react-native/icons/printer'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { goBack } from '@/components/navigation'
 import { IconButton, Screen, ScreenHeader, Stack, useSheets } from '@/components/ui'
@@ -35,6 +35,16 @@ function AddressHeader(): ReactElement {
   )
 }
 
+/** It stays as it is when the section changes. */
+const DealHeader = memo(function DealHeader(): ReactElement {
+  return (
+    <>
+      <AddressHeader />
+      <StageStepper />
+    </>
+  )
+})
+
 export function DealScreen(): ReactElement {
   const styles = useStyles()
   const params = useLocalSearchParams<{ id: string; section: string }>()
@@ -47,8 +57,7 @@ export function DealScreen(): ReactElement {
       <Screen wide>
         <View style={styles.panes}>
           <Stack gap="none" grow>
-            <AddressHeader />
-            <StageStepper />
+            <DealHeader />
             <SectionSwitcher current={current} paneWidth={hasTwoPanes ? width / 2 : width} />
           </Stack>
           {hasTwoPanes && <View style={styles.hinge} />}

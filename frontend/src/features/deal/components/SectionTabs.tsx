@@ -1,5 +1,5 @@
 import { sectionLabels, sections, type Section } from '@deal-workspace/shared'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { Icon, Tappable, Text } from '@/components/ui'
 import { sectionLooks } from '@/features/current-deal'
@@ -13,11 +13,46 @@ export interface SectionSwitcherProps {
   onChoose(section: Section): void
 }
 
-export function SectionTabs({ current, onChoose }: SectionSwitcherProps): ReactElement {
+type Offsets = Partial<Record<Section, number>>
+
+interface SectionTabProps extends Pick<SectionSwitcherProps, 'onChoose'> {
+  section: Section
+  isCurrent: boolean
+  setOffsets(update: (known: Offsets) => Offsets): void
+}
+
+const SectionTab = memo(function SectionTab({
+  section,
+  isCurrent,
+  onChoose,
+  setOffsets,
+}: SectionTabProps): ReactElement {
   const styles = useStyles()
   const palette = usePalette()
+  const { icon, tone } = sectionLooks[section]
+  return (
+    <Tappable
+      role="tab"
+      aria-label={sectionLabels[section]}
+      aria-selected={isCurrent}
+      onPress={() => onChoose(section)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setOffsets((known) => ({ ...known, [section]: layout.x }))
+      }
+      style={[styles.tab, isCurrent && { borderColor: palette[tone] }]}
+    >
+      <Icon shape={icon} tone={isCurrent ? tone : 'secondary'} size={size.smallIcon} />
+      <Text variant="smallStrong" tone={isCurrent ? 'heading' : 'secondary'}>
+        {sectionLabels[section]}
+      </Text>
+    </Tappable>
+  )
+})
+
+export function SectionTabs({ current, onChoose }: SectionSwitcherProps): ReactElement {
+  const styles = useStyles()
   const scroller = useRef<ScrollView>(null)
-  const [offsets, setOffsets] = useState<Partial<Record<Section, number>>>({})
+  const [offsets, setOffsets] = useState<Offsets>({})
   const { width } = useWindowDimensions()
   const offset = offsets[current] ?? 0
 
@@ -34,28 +69,15 @@ export function SectionTabs({ current, onChoose }: SectionSwitcherProps): ReactE
       style={styles.strip}
     >
       <View role="tablist" style={styles.tabs}>
-        {sections.map((section) => {
-          const isCurrent = section === current
-          const { icon, tone } = sectionLooks[section]
-          return (
-            <Tappable
-              key={section}
-              role="tab"
-              aria-label={sectionLabels[section]}
-              aria-selected={isCurrent}
-              onPress={() => onChoose(section)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((known) => ({ ...known, [section]: layout.x }))
-              }
-              style={[styles.tab, isCurrent && { borderColor: palette[tone] }]}
-            >
-              <Icon shape={icon} tone={isCurrent ? tone : 'secondary'} size={size.smallIcon} />
-              <Text variant="smallStrong" tone={isCurrent ? 'heading' : 'secondary'}>
-                {sectionLabels[section]}
-              </Text>
-            </Tappable>
-          )
-        })}
+        {sections.map((section) => (
+          <SectionTab
+            key={section}
+            section={section}
+            isCurrent={section === current}
+            onChoose={onChoose}
+            setOffsets={setOffsets}
+          />
+        ))}
       </View>
     </ScrollView>
   )
