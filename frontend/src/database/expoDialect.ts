@@ -9,18 +9,20 @@ import {
   type Driver,
   type QueryResult,
 } from 'kysely'
+import { PreparedStatements } from './preparedStatements'
 
 /**
  * One connection, lent to one caller at a time. expo-sqlite's own transactions either absorb
  * unrelated queries or open a second connection with foreign keys off.
  */
 function queuedDriver(sqlite: SQLiteDatabase): Driver {
+  const statements = new PreparedStatements(sqlite)
   let queue = Promise.resolve()
   let release = (): void => undefined
 
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      return { rows: await sqlite.getAllAsync<Row>(sql, parameters as SQLiteBindValue[]) }
+      return { rows: await statements.all<Row>(sql, parameters as SQLiteBindValue[]) }
     },
     streamQuery() {
       throw new Error('expo-sqlite queries are not streamed.')
@@ -46,7 +48,10 @@ function queuedDriver(sqlite: SQLiteDatabase): Driver {
     rollbackTransaction: async () => {
       if (await sqlite.isInTransactionAsync()) await sqlite.execAsync('ROLLBACK')
     },
-    destroy: () => sqlite.closeAsync(),
+    destroy: async () => {
+      await statements.keepOnly(0)
+      await sqlite.closeAsync()
+    },
   }
 }
 
