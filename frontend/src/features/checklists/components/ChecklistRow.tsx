@@ -5,21 +5,28 @@ import {
   repairStatusLabels,
   setChecklistState,
   type ChecklistItem,
+  type RepairStatus,
 } from '@deal-workspace/shared'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Minus from 'lucide-react-native/icons/minus'
-import type { ReactElement } from 'react'
-import { Checkbox, IconButton, Row, RowCard, Text } from '@/components/ui'
+import { memo, type ReactElement } from 'react'
+import { Checkbox, IconButton, Row, RowCard, Text, useSheets } from '@/components/ui'
 import { useDeal, useDealAction } from '@/features/current-deal'
 import { PendingSync } from '@/features/sync'
 import { whoAndWhen } from '../describeItem'
+import { ItemSheet } from './ItemSheet'
 
 interface ChecklistRowProps {
   item: ChecklistItem
   /** While reordering, the ways that it can go. */
   moves?: { up: boolean; down: boolean }
-  onOpen(): void
+}
+
+interface ItemRowProps extends ChecklistRowProps {
+  subtitle: string | null
+  repairStatus?: RepairStatus
+  files: number
 }
 
 const arrows = [
@@ -27,8 +34,15 @@ const arrows = [
   ['down', ArrowDown],
 ] as const
 
-export function ChecklistRow({ item, moves, onOpen }: ChecklistRowProps): ReactElement {
-  const deal = useDeal()
+/** It reads no deal, so a tick draws one row again and not the list. */
+const ItemRow = memo(function ItemRow({
+  item,
+  moves,
+  subtitle,
+  repairStatus,
+  files,
+}: ItemRowProps): ReactElement {
+  const sheets = useSheets()
   const setState = useDealAction(setChecklistState)
   const move = useDealAction(moveChecklistItem)
   const { id: itemId, text, state } = item
@@ -52,8 +66,6 @@ export function ChecklistRow({ item, moves, onOpen }: ChecklistRowProps): ReactE
     )
   }
 
-  const repair = deal.repairs.find(({ id }) => id === item.repairId)
-  const files = attachmentsOf(deal, { checklistItemId: itemId }).length + (item.documentId ? 1 : 0)
   const control =
     state === 'not_applicable' ? (
       <IconButton
@@ -75,18 +87,31 @@ export function ChecklistRow({ item, moves, onOpen }: ChecklistRowProps): ReactE
     <RowCard>
       <Row
         title={text}
-        subtitle={whoAndWhen(item, deal.workspace)}
+        subtitle={subtitle}
         before={control}
-        onPress={onOpen}
+        onPress={() => sheets.open(<ItemSheet itemId={itemId} />)}
       >
-        {repair && (
-          <Text variant="small" tone={repair.status === 'complete' ? 'good' : 'warning'}>
-            {`Repair ${repairStatusLabels[repair.status].toLowerCase()}`}
+        {repairStatus && (
+          <Text variant="small" tone={repairStatus === 'complete' ? 'good' : 'warning'}>
+            {`Repair ${repairStatusLabels[repairStatus].toLowerCase()}`}
           </Text>
         )}
         {files > 0 && <Text variant="small">{countOf(files, 'attachment')}</Text>}
         <PendingSync alone id={itemId} />
       </Row>
     </RowCard>
+  )
+})
+
+export function ChecklistRow({ item, moves }: ChecklistRowProps): ReactElement {
+  const deal = useDeal()
+  return (
+    <ItemRow
+      item={item}
+      moves={moves}
+      subtitle={whoAndWhen(item, deal.workspace)}
+      repairStatus={deal.repairs.find(({ id }) => id === item.repairId)?.status}
+      files={attachmentsOf(deal, { checklistItemId: item.id }).length + (item.documentId ? 1 : 0)}
+    />
   )
 }

@@ -34,13 +34,12 @@ export function ChecklistSection(): ReactElement {
   const kind = chosen ?? (hasReached(deal.transaction.stage, 'closing') ? 'closing' : 'walkthrough')
   const items = checklistOf(deal, kind)
   const { done, total } = checklistProgress(deal, kind)
-  const open = (itemId: string): void => sheets.open(<ItemSheet itemId={itemId} />)
 
   /** A concern names a whole list, and other links name an item. */
   function focus(id: string): void {
     const item = deal.checklistItems.find((candidate) => candidate.id === id)
     choose(item?.kind ?? keysOf(checklistLabels).find((list) => list === id))
-    if (item) open(item.id)
+    if (item) sheets.open(<ItemSheet itemId={item.id} />)
   }
 
   const header = (
@@ -81,7 +80,6 @@ export function ChecklistSection(): ReactElement {
           <ChecklistRow
             item={item}
             moves={isReordering ? { up: index > 0, down: index < items.length - 1 } : undefined}
-            onOpen={() => open(item.id)}
           />
         )}
       />

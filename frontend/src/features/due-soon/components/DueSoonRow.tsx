@@ -1,6 +1,6 @@
 import { wordDue, type WallClock } from '@deal-workspace/shared'
 import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { DueChip } from '@/components/DueChip'
 import { routes } from '@/components/navigation'
@@ -14,10 +14,14 @@ import type { DueItem } from '../hooks/useDueItems'
 interface DueSoonRowProps {
   item: DueItem
   now: WallClock
-  onTick(isDone: boolean): unknown
+  onTick(item: DueItem, isDone: boolean): unknown
 }
 
-export function DueSoonRow({ item, now, onTick }: DueSoonRowProps): ReactElement {
+export const DueSoonRow = memo(function DueSoonRow({
+  item,
+  now,
+  onTick,
+}: DueSoonRowProps): ReactElement {
   const { id, transactionId, section, title, address, dueDate, cutoffTime, isDone = false } = item
   // A repair has no tick, because completing it takes evidence.
   const lead =
@@ -26,7 +30,12 @@ export function DueSoonRow({ item, now, onTick }: DueSoonRowProps): ReactElement
         <Icon shape={sectionLooks.repairs.icon} tone={sectionLooks.repairs.tone} />
       </View>
     ) : (
-      <Checkbox edits label={`${title} at ${address} done`} checked={isDone} onChange={onTick} />
+      <Checkbox
+        edits
+        label={`${title} at ${address} done`}
+        checked={isDone}
+        onChange={(isTicked) => onTick(item, isTicked)}
+      />
     )
   return (
     <RowCard>
@@ -51,4 +60,4 @@ export function DueSoonRow({ item, now, onTick }: DueSoonRowProps): ReactElement
       </Row>
     </RowCard>
   )
-}
+})

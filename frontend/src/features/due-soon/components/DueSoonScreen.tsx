@@ -77,7 +77,7 @@ export function DueSoonScreen(): ReactElement {
                 <SpanHeading span={line} isFirst={index === 0} />
               ) : (
                 <ReadOnly value={!mayEditDeal(actor, line)}>
-                  <DueSoonRow item={line} now={now} onTick={(isDone) => setDone(line, isDone)} />
+                  <DueSoonRow item={line} now={now} onTick={setDone} />
                 </ReadOnly>
               )
             }

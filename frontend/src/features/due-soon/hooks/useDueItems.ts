@@ -52,12 +52,19 @@ export function useDueItems(): DueItems {
     loadDueItems,
   )
 
-  async function setDone(item: DueItem, isDone: boolean): Promise<void> {
-    const { id: deadlineId, transactionId } = item
-    setTicked((items) => [...items.filter(({ id }) => id !== deadlineId), item])
-    const { ok } = await setStatus({ transactionId, deadlineId, status: isDone ? 'done' : 'open' })
-    if (ok !== isDone) setTicked((items) => items.filter(({ id }) => id !== deadlineId))
-  }
+  const setDone = useCallback(
+    async (item: DueItem, isDone: boolean): Promise<void> => {
+      const { id: deadlineId, transactionId } = item
+      setTicked((items) => [...items.filter(({ id }) => id !== deadlineId), item])
+      const { ok } = await setStatus({
+        transactionId,
+        deadlineId,
+        status: isDone ? 'done' : 'open',
+      })
+      if (ok !== isDone) setTicked((items) => items.filter(({ id }) => id !== deadlineId))
+    },
+    [setStatus],
+  )
 
   const openIds = new Set(query.data?.map(({ id }) => id))
   const done = ticked

@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
-import { useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { FilterBar } from '@/components/FilterBar'
 import { routes } from '@/components/navigation'
 import {
@@ -21,7 +21,7 @@ import {
 } from '@/components/ui'
 import { listPeople, listRolesInUse, type PeopleFilter } from '@/database'
 import { EditsNeed } from '@/features/permissions'
-import { useGrowingList, useRead } from '@/features/workspace'
+import { useGrowingList, useRead, type GrowingList } from '@/features/workspace'
 import { CallButton, PersonRow } from './PersonRow'
 import { NewPersonSheet } from './PersonSheets'
 
@@ -29,13 +29,24 @@ const everyone: PeopleFilter = { search: '', role: null }
 
 const showPerson = ({ id }: Person): void => router.navigate(routes.person(id))
 
-function Directory({ roles }: { roles: readonly PersonRole[] }): ReactElement {
-  const [filter, setFilter] = useState(everyone)
-  const sheets = useSheets()
-  const { query, showMore } = useGrowingList(
-    { key: ['people', filter], reads: ['person'] },
-    ({ db }, limit) => listPeople(db, filter, limit),
+const DirectoryRow = memo(function DirectoryRow({ person }: { person: Person }): ReactElement {
+  return (
+    <RowCard>
+      <PersonRow person={person} onPress={() => showPerson(person)}>
+        <CallButton person={person} />
+      </PersonRow>
+    </RowCard>
   )
+})
+
+interface DirectoryProps extends GrowingList<Person> {
+  roles: readonly PersonRole[]
+  filter: PeopleFilter
+  setFilter(filter: PeopleFilter): void
+}
+
+function Directory({ roles, filter, setFilter, query, showMore }: DirectoryProps): ReactElement {
+  const sheets = useSheets()
   const roleChoices = choicesFrom(personRoleLabels).filter(
     ({ value }) => roles.includes(value) || value === filter.role,
   )
@@ -56,13 +67,7 @@ function Directory({ roles }: { roles: readonly PersonRole[] }): ReactElement {
           <ListPage
             data={people}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <RowCard>
-                <PersonRow person={item} onPress={() => showPerson(item)}>
-                  <CallButton person={item} />
-                </PersonRow>
-              </RowCard>
-            )}
+            renderItem={({ item }) => <DirectoryRow person={item} />}
             onEndReached={showMore}
             ListEmptyComponent={
               <EmptyState
@@ -114,12 +119,22 @@ function NoPeopleYet(): ReactElement {
 
 export function PeopleScreen(): ReactElement {
   const query = useRead({ key: ['personRoles'], reads: ['person'] }, ({ db }) => listRolesInUse(db))
+  const [filter, setFilter] = useState(everyone)
+  const list = useGrowingList({ key: ['people', filter], reads: ['person'] }, ({ db }, limit) =>
+    listPeople(db, filter, limit),
+  )
   return (
     <Screen inTabs>
       <ScreenHeader title="People" />
       <EditsNeed rule={mayEdit}>
         <Loaded query={query}>
-          {(roles) => (roles.length === 0 ? <NoPeopleYet /> : <Directory roles={roles} />)}
+          {(roles) =>
+            roles.length === 0 ? (
+              <NoPeopleYet />
+            ) : (
+              <Directory {...{ ...list, roles, filter, setFilter }} />
+            )
+          }
         </Loaded>
       </EditsNeed>
     </Screen>

@@ -5,8 +5,8 @@ import {
   type FinancingType,
   type TypedTerms,
 } from '@deal-workspace/shared'
-import type { ReactElement, ReactNode } from 'react'
-import { useFormContext, useWatch } from 'react-hook-form'
+import { memo, type ReactElement, type ReactNode } from 'react'
+import { useFormContext, useWatch, type UseFormReturn } from 'react-hook-form'
 import { useWindowDimensions } from 'react-native'
 import { FormAmount, FormChoice, FormDate, FormText } from '@/components/form'
 import { choicesFrom, Group, Inline, Stack, Text } from '@/components/ui'
@@ -31,9 +31,13 @@ const unit = (text: string): ReactElement => (
   </Text>
 )
 
-/** The fields of the form around it. A proposal has no acceptance date until it is accepted. */
-export function TermsFields({ isProposal }: { isProposal?: boolean }): ReactElement {
-  const form = useFormContext<TypedTerms>()
+type FieldsProps = Pick<
+  UseFormReturn<TypedTerms>,
+  'control' | 'getValues' | 'setValue' | 'getFieldState'
+> & { isProposal?: boolean }
+
+/** Each field follows its own value, so the form's other changes need not draw them all again. */
+const Fields = memo(function Fields({ isProposal, ...form }: FieldsProps): ReactElement {
   const { control } = form
   const isCash = useWatch({ control, name: 'financingType' }) === 'cash'
   const linked = useLinkedFinancing({
@@ -118,4 +122,10 @@ export function TermsFields({ isProposal }: { isProposal?: boolean }): ReactElem
       </Group>
     </>
   )
+})
+
+/** The fields of the form around it. A proposal has no acceptance date until it is accepted. */
+export function TermsFields({ isProposal }: { isProposal?: boolean }): ReactElement {
+  const { control, getValues, setValue, getFieldState } = useFormContext<TypedTerms>()
+  return <Fields {...{ control, getValues, setValue, getFieldState, isProposal }} />
 }
