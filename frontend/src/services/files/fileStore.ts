@@ -1,5 +1,6 @@
 import { unusedFileKeys, type Database } from '@/database'
 import { awaitedFileKeys } from '@/database/queries/syncQueue'
+import { takeTurns } from '../takeTurns'
 import { fileKeyOf } from './fileKey'
 import { Transfers } from './transfers'
 import type { Bytes, FileFolder, FileServer } from './types'
@@ -9,7 +10,8 @@ import type { Bytes, FileFolder, FileServer } from './types'
  * is not here yet is downloaded when it is first wanted.
  */
 export class FileStore {
-  private queue: Promise<unknown> = Promise.resolve()
+  /** A sweep must never run between a file's write and its row's. */
+  private readonly inTurn = takeTurns()
   readonly transfers: Transfers | null
 
   constructor(
@@ -98,12 +100,5 @@ export class FileStore {
     await Promise.allSettled(
       (await unusedFileKeys(this.db, keys)).map((key) => this.folder.remove(key)),
     )
-  }
-
-  /** A sweep must never run between a file's write and its row's. */
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = this.queue.then(work)
-    this.queue = turn.catch(() => undefined)
-    return turn
   }
 }

@@ -1,6 +1,7 @@
 import type { PaperSize } from '@deal-workspace/shared'
 import { File } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
+import { takeTurns } from '../takeTurns'
 
 const TIMEOUT_MS = 90_000
 
@@ -10,7 +11,7 @@ export interface PrintedPdf {
   pageCount: number
 }
 
-let queue: Promise<unknown> = Promise.resolve()
+const inTurn = takeTurns()
 
 async function print(html: string, paper: PaperSize, margin: number): Promise<PrintedPdf> {
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -31,7 +32,5 @@ async function print(html: string, paper: PaperSize, margin: number): Promise<Pr
  * `margin`, and Android from the HTML's `@page` rule.
  */
 export function htmlToPdf(html: string, paper: PaperSize, margin = 0): Promise<PrintedPdf> {
-  const turn = queue.then(() => print(html, paper, margin))
-  queue = turn.catch(() => undefined)
-  return turn
+  return inTurn(() => print(html, paper, margin))
 }
