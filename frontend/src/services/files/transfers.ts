@@ -1,5 +1,5 @@
 import type { FileFolder, FileServer, Transfer, UploadAnswer } from './types'
-import { fileKeyOf } from './fileKey'
+import { isIntact } from './fileKey'
 
 /** A transfer has no overall limit, so that 50 MB gets through a slow link. It ends when nothing moves. */
 const STALL_MS = 60_000
@@ -52,7 +52,7 @@ export class Transfers {
     if (!isOnServer) throw new FileUnavailable('uploading')
     await this.unlessStalled(key, (transfer) =>
       this.folder.download(key, transfer, async (bytes) => {
-        if (!key.startsWith(await fileKeyOf(bytes, ''))) throw new FileUnavailable('damaged')
+        if (!(await isIntact(key, bytes))) throw new FileUnavailable('damaged')
       }),
     ).catch((error: unknown) => {
       if (error instanceof FileUnavailable) throw error
