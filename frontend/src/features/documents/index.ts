@@ -1,3 +1,4 @@
+export * from './components/DocumentCard'
 export * from './components/DocumentPickerSheet'
 export * from './components/DocumentSheet'
 export * from './components/DocumentsSection'
