@@ -11,7 +11,7 @@ const CODE_HINT = 'Enter the code from your invite. It has 16 letters and digits
 const CODE_IN_MESSAGE = /\b[0-9A-Z]{4}(?:-[0-9A-Z]{4}){3}\b/
 
 /** Takes a code however it was typed, or the whole message that it came in. */
-export const inviteCodeField = z
+const inviteCodeField = z
   .string()
   .max(MAX_NOTES_LENGTH, { error: CODE_HINT, abort: true })
   .transform((typed) =>

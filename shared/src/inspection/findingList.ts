@@ -8,7 +8,7 @@ import {
 } from '../records'
 import { foldForSearch } from '../values'
 
-export const severities: readonly Severity[] = keysOf(severityLabels)
+const severities: readonly Severity[] = keysOf(severityLabels)
 
 const NO_PAGE = Number.MAX_SAFE_INTEGER
 

@@ -35,7 +35,7 @@ function notSaved(fileName: string, error: unknown): PdfOutcome {
 }
 
 /** Judges a PDF by its content and files it in a deal, byte for byte. It never throws. */
-export async function storePdf(
+async function storePdf(
   { files, store }: OpenWorkspace,
   { transactionId, category = 'other' }: PdfDestination,
   bytes: Bytes,
