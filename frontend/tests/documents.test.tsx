@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto'
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { PDFDocument } from '@cantoo/pdf-lib'
@@ -12,8 +11,8 @@ import { sharedFiles } from './standIns/sharing'
 import { fill, gone, openTab, restartApp, see, startApp, tap } from './support/app'
 import { addProperty } from './support/deals'
 import { cachePath, documentsPath } from './support/disk'
+import { keyOf, sha256 } from './support/hashes'
 
-const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex')
 const storedFiles = () => readdirSync(documentsPath('files', 'local'))
 
 async function makePdf(name: string, pages: number, { password = '', padding = 0 } = {}) {
@@ -49,7 +48,7 @@ describe('the Documents section', () => {
     await see('"Survey.pdf" is 50.1 MB. A PDF can be at most 50 MB.')
     await see(/"Hollow.pdf" is damaged/)
     expect(read).toHaveBeenCalledTimes(2)
-    expect(storedFiles()).toEqual([`${sha256(report.bytes)}.pdf`])
+    expect(storedFiles()).toEqual([keyOf(report.bytes, 'pdf')])
     await waitFor(() => expect(readdirSync(cachePath())).toEqual([]))
 
     await tap(/^Inspection report/)

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto'
 import { readdirSync } from 'node:fs'
 import { PDFDocument } from '@cantoo/pdf-lib'
 import { fireEvent, screen } from 'expo-router/testing-library'
@@ -6,6 +5,7 @@ import { chooseFiles } from './standIns/documentPicker'
 import { openTab, restartApp, see, startApp, tap } from './support/app'
 import { addProperty, enterTerms, moveToStage } from './support/deals'
 import { cachePath, documentsPath } from './support/disk'
+import { keyOf } from './support/hashes'
 
 async function makePdf(pageCount: number) {
   const pdf = await PDFDocument.create()
@@ -26,9 +26,7 @@ test('a deal goes under contract with its PDF, and is all there after a restart'
   await screen.findByRole('button', { name: 'Details of Purchase contract' })
   fireEvent.press(await see('Purchase contract'))
   await see('PDF page 1 of 3')
-  expect(readdirSync(documentsPath('files/local'))).toEqual([
-    `${createHash('sha256').update(bytes).digest('hex')}.pdf`,
-  ])
+  expect(readdirSync(documentsPath('files/local'))).toEqual([keyOf(bytes, 'pdf')])
   expect(readdirSync(cachePath())).toEqual([])
 
   restartApp()

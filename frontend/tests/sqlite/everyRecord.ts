@@ -1,14 +1,14 @@
-import { createHash, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import * as shared from '@deal-workspace/shared'
 import { plainProperty } from '@deal-workspace/shared/testing'
 import { changeScanPages } from '@/database/queries/scanPages'
 import type { WorkspaceStore } from '@/database/workspaceStore'
-
-export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex')
+import { keyOf } from '../support/hashes'
+import { runOn } from './runOn'
 
 export function madeFile(text: string, extension: string) {
   const bytes = new TextEncoder().encode(text)
-  return { bytes, fileKey: `${sha256(bytes)}.${extension}`, byteSize: bytes.length }
+  return { bytes, fileKey: keyOf(bytes, extension), byteSize: bytes.length }
 }
 
 /** The files that `addEveryRecord` names. The caller stores them. */
@@ -20,11 +20,7 @@ export const namedFiles = {
 
 /** Gives every table a row, through the real actions: an open deal, a cancelled one and a deleted one. */
 export async function addEveryRecord(store: WorkspaceStore) {
-  async function run<Input, Result>(action: shared.Action<Input, Result>, input: Input) {
-    const outcome = await store.write(action, input)
-    if (!outcome.ok) throw outcome.refusal
-    return outcome.result
-  }
+  const run = runOn(store)
   const stored = ({ fileKey, byteSize }: ReturnType<typeof madeFile>) => ({ fileKey, byteSize })
 
   const transactionId = await run(shared.loadSampleDeal, stored(namedFiles.report))

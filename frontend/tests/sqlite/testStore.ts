@@ -5,6 +5,7 @@ import { Kysely, SqliteDialect } from 'kysely'
 import { migrate } from '@/database/migrate'
 import type { Tables } from '@/database/schema'
 import { WorkspaceStore } from '@/database/workspaceStore'
+import { runOn } from './runOn'
 
 export function emptyDatabase(path = ':memory:') {
   const sqlite = new Sqlite(path)
@@ -21,12 +22,7 @@ export async function openTestStore({
   const actor = { id: 'local', name: 'You', role: 'owner' } as const
   const store = new WorkspaceStore(db, () => ({ actor, now: now(), newId: randomUUID }))
 
-  /** Throws the refusal, where there is one. */
-  const run = async <Input, Result>(...args: Parameters<typeof store.write<Input, Result>>) => {
-    const outcome = await store.write(...args)
-    if (!outcome.ok) throw outcome.refusal
-    return outcome.result
-  }
+  const run = runOn(store)
   await run(createLocalWorkspace, { region: 'US', timeZone: 'America/Chicago' })
   return { sqlite, db, store, run }
 }

@@ -10,10 +10,11 @@ import { attachmentExtension } from '@deal-workspace/shared'
 import { checkBackup, restoreBackup, shareZip, writeBackup, type Report } from '@/services/archive'
 import type { OpenWorkspace } from '@/services/openWorkspace'
 import { pickFiles } from '@/services/picker'
-import { addEveryRecord, namedFiles, readEverything, sha256 } from '../sqlite/everyRecord'
+import { addEveryRecord, namedFiles, readEverything } from '../sqlite/everyRecord'
 import { chooseFiles } from '../standIns/documentPicker'
 import { sharedFiles } from '../standIns/sharing'
 import { documentsPath } from './disk'
+import { keyOf } from './hashes'
 
 export type Unzipped = Record<string, Uint8Array>
 
@@ -43,7 +44,7 @@ export function fillWorkspace({ store, files }: OpenWorkspace) {
 /** A workspace's rows, who wrote them, and its files as hashed from the disk. */
 export async function contentsOf({ key, store }: OpenWorkspace) {
   const hashOf = (name: string) =>
-    `${sha256(readFileSync(documentsPath('files', key, name)))}.${attachmentExtension(name)}`
+    keyOf(readFileSync(documentsPath('files', key, name)), attachmentExtension(name))
   return {
     ...(await readEverything(store)),
     storedPeople: await store.db.selectFrom('person').selectAll().execute(),
