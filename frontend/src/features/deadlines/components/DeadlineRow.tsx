@@ -45,8 +45,11 @@ export function DeadlineRow({ deadline, now, brief }: DeadlineRowProps): ReactEl
         />
       }
     >
-      <Text>{wordDue(deadline)}</Text>
-      <DeadlineChips deadline={deadline} standing={standingOf(deadline, deal, now)} now={now} />
+      <DeadlineChips deadline={deadline} standing={standingOf(deadline, deal, now)} now={now}>
+        <Text variant="smallStrong" tone="body">
+          {wordDue(deadline)}
+        </Text>
+      </DeadlineChips>
       {!brief && status === 'open' && <Text variant="small">{explainDate(deadline, deal)}</Text>}
       {!brief && status === 'open' && <ReminderNote deadline={deadline} />}
     </Row>
