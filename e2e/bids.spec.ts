@@ -67,11 +67,11 @@ test('five bids compare at 360 px, and nothing in the chain is deleted silently'
 
   const lines = page.getByRole('group', { name: /^Bids for/ }).getByRole('button')
   await expect(lines).toHaveText([
-    'Ana Ruiz$9,8004LowestFastest',
-    'Bo Lind$9,80010Lowest',
-    'Cy Okafor$11,2004Fastest',
+    'Ana Ruiz$9,800.004LowestFastest',
+    'Bo Lind$9,800.0010Lowest',
+    'Cy Okafor$11,200.004Fastest',
     /Restoration\$112,450.50120$/,
-    'Dee Park$2,1001PartialLeaves out Lifted shingles',
+    'Dee Park$2,100.001PartialLeaves out Lifted shingles',
     'Eli StoneNo reply yet',
     'Record a bid',
   ])

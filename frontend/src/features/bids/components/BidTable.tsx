@@ -9,10 +9,11 @@ import {
   type ComparedBid,
   type Finding,
 } from '@deal-workspace/shared'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
-import { Button, Inline, Tappable, Text, useSheets } from '@/components/ui'
+import { Button, Icon, Inline, Tappable, Text, useSheets } from '@/components/ui'
 import { useDeal } from '@/features/current-deal'
 import { makeStyles, size, space } from '@/theme'
 import { BidFormSheet } from './BidFormSheet'
@@ -33,7 +34,15 @@ function useDaysColumn(): { width: number; textAlign: 'right'; flexShrink: 0 } {
   return { width: DAYS_COLUMN_WIDTH * fontScale, textAlign: 'right', flexShrink: 0 }
 }
 
-function BidLine({ compared }: { compared: ComparedBid }): ReactElement {
+const hasCents = ({ bid }: ComparedBid): boolean => bid.amountCents % 100 !== 0
+
+interface BidLineProps {
+  compared: ComparedBid
+  /** Keeps the column's digits in line, or $1,200 would look smaller than $815.50. */
+  showsCents: boolean
+}
+
+function BidLine({ compared, showsCents }: BidLineProps): ReactElement {
   const styles = useStyles()
   const daysColumn = useDaysColumn()
   const deal = useDeal()
@@ -60,7 +69,7 @@ function BidLine({ compared }: { compared: ComparedBid }): ReactElement {
           {name}
         </Text>
         <Text variant="strong" tone={isLowest ? 'accent' : undefined} style={styles.figure}>
-          {amount}
+          {showsCents && !hasCents(compared) ? `${amount}.00` : amount}
         </Text>
         <Text
           variant="strong"
@@ -103,7 +112,7 @@ export function BidTable({ request }: { request: BidRequest }): ReactElement {
         </Inline>
       )}
       {rows.map((compared) => (
-        <BidLine key={compared.bid.id} compared={compared} />
+        <BidLine key={compared.bid.id} compared={compared} showsCents={rows.some(hasCents)} />
       ))}
       {yetToReply(deal, request.id).map((id) => (
         <Tappable
@@ -118,6 +127,7 @@ export function BidTable({ request }: { request: BidRequest }): ReactElement {
               {nameOf('person', id)}
             </Text>
             <Text variant="small">No reply yet</Text>
+            <Icon shape={ChevronRight} size={size.smallIcon} />
           </Inline>
         </Tappable>
       ))}
