@@ -14,7 +14,7 @@ interface FigureProps {
 /** A large value under a small label. Several share a wrapping `Inline`. */
 export function Figure({ label, value, note, tone }: FigureProps): ReactElement {
   return (
-    <Stack gap="none" style={{ flexGrow: 1, flexBasis: '40%', minWidth: 140, maxWidth: '100%' }}>
+    <Stack gap="none" style={{ minWidth: '40%', maxWidth: '100%' }}>
       <Text variant="label">{label}</Text>
       <Text variant="figure" tone={tone}>
         {value}
