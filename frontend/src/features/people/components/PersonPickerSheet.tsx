@@ -67,7 +67,11 @@ export function PersonPickerSheet({ title, role, onPick }: PersonPickerSheetProp
               </Group>
             ))}
             {groups.length === 0 && (
-              <Text variant="small">Nobody found. Add them as a new person.</Text>
+              <Text variant="small">
+                {search.trim()
+                  ? 'Nobody found. Add them as a new person.'
+                  : 'Nobody here yet. Tap New person to add the first.'}
+              </Text>
             )}
             {hasMore && <Text variant="small">Search to find anyone else.</Text>}
           </>

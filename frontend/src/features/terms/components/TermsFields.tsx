@@ -106,7 +106,10 @@ const Fields = memo(function Fields({ isProposal, ...form }: FieldsProps): React
         <FormDate control={control} name="closingDate" label="Closing date" />
       </Group>
       <Group title="Contingencies">
-        <Text variant="small">Days after acceptance. Leave blank any that the contract lacks.</Text>
+        <Text variant="small">
+          Days after acceptance. Leave blank any that the contract lacks. Sale is the sale of the
+          buyer’s own home.
+        </Text>
         <Inline wrap alignTop gap="md">
           {keysOf(contingencyLabels).map((type) => (
             <Half key={type}>
