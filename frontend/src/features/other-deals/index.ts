@@ -1,1 +1,2 @@
+export * from './components/CancelledNotice'
 export * from './components/OtherDealsGroup'

@@ -1,3 +1,4 @@
 export * from './components/CancelDealSheet'
 export * from './components/StageChip'
 export * from './components/StageStepper'
+export * from './components/UnderContractButton'

@@ -1,10 +1,10 @@
 import { needsAttention } from '@deal-workspace/shared'
 import type { ReactElement } from 'react'
-import { Group, Notice, Page } from '@/components/ui'
+import { Group, Page } from '@/components/ui'
 import { AssigneeRow } from '@/features/assignment'
 import { ConcernRows, useDeal } from '@/features/current-deal'
 import { NextDeadlines } from '@/features/deadlines'
-import { OtherDealsGroup } from '@/features/other-deals'
+import { CancelledNotice, OtherDealsGroup } from '@/features/other-deals'
 import { ParticipantsGroup } from '@/features/people'
 import { RepairTotals } from '@/features/repairs'
 import { useNow } from '@/features/workspace'
@@ -13,10 +13,9 @@ import { DealSummaryCard } from './DealSummaryCard'
 export function OverviewSection(): ReactElement {
   const deal = useDeal()
   const concerns = needsAttention(deal, useNow())
-  const { cancelReason } = deal.transaction
   return (
     <Page>
-      {cancelReason && <Notice tone="warning" text={`Cancelled: ${cancelReason}`} />}
+      <CancelledNotice />
       <DealSummaryCard />
       <AssigneeRow />
       {concerns.length > 0 && (
