@@ -1,16 +1,16 @@
-import { describeDocument, editChecklistItem, type ChecklistItem } from '@deal-workspace/shared'
+import { editChecklistItem, type ChecklistItem } from '@deal-workspace/shared'
 import Link from 'lucide-react-native/icons/link'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
-import { Button, IconButton, Row, RowCard, useSheets } from '@/components/ui'
-import { sectionLooks, useDeal, useDealAction, useDealLinks } from '@/features/current-deal'
+import { Button, IconButton, useSheets } from '@/components/ui'
+import { useDeal, useDealAction } from '@/features/current-deal'
+import { DocumentCard } from '@/features/documents'
 import { LinkDocumentSheet } from './ItemFormSheets'
 
 /** One of the deal's documents, as an item's evidence. */
 export function LinkedDocument({ item }: { item: ChecklistItem }): ReactElement {
   const document = useDeal().documents.find(({ id }) => id === item.documentId)
   const sheets = useSheets()
-  const { openDocument } = useDealLinks()
   const edit = useDealAction(editChecklistItem)
 
   if (!document) {
@@ -26,22 +26,17 @@ export function LinkedDocument({ item }: { item: ChecklistItem }): ReactElement 
     )
   }
   return (
-    <RowCard>
-      <Row
-        {...sectionLooks.documents}
-        title={document.title}
-        subtitle={describeDocument(document)}
-        onPress={() => openDocument(document.id)}
-        after={
-          <IconButton
-            edits
-            label={`Unlink ${document.title}`}
-            icon={X}
-            tone="secondary"
-            onPress={() => edit({ itemId: item.id, documentId: null })}
-          />
-        }
-      />
-    </RowCard>
+    <DocumentCard
+      document={document}
+      after={
+        <IconButton
+          edits
+          label={`Unlink ${document.title}`}
+          icon={X}
+          tone="secondary"
+          onPress={() => edit({ itemId: item.id, documentId: null })}
+        />
+      }
+    />
   )
 }
