@@ -1,3 +1,4 @@
+export * from './Boundary'
 export * from './Brand'
 export * from './Button'
 export * from './Card'

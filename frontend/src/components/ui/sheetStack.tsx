@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react'
 import { Keyboard, StyleSheet } from 'react-native'
+import { Boundary, type RenderFault } from './Boundary'
 import { Inert } from './Layout'
 
 export interface Sheets {
@@ -27,11 +28,17 @@ const OpenSheetContext = createContext<OpenSheet | null>(null)
 /** Wraps each sheet opened from inside it, so that the sheet sees the same providers. */
 export const SheetWrapper = createContext((sheet: ReactNode): ReactNode => sheet)
 
+interface SheetHostProps {
+  /** Takes the place of a sheet that fails to render. */
+  fallback(fault: RenderFault): ReactNode
+  children: ReactNode
+}
+
 /**
  * Sheets live here, above every screen, so that a half-typed form outlives a fold or a rotation.
  * They are plain views: iOS cannot present a file picker or a second sheet over a closing Modal.
  */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+export function SheetHost({ fallback, children }: SheetHostProps): ReactElement {
   const [stack, setStack] = useState<{ id: number; sheet: ReactNode }[]>([])
   const nextId = useRef(0)
   const sheets = useMemo<Sheets>(
@@ -56,7 +63,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
         const close = (): void => setStack((open) => open.filter((entry) => entry.id !== id))
         return (
           <Inert key={id} when={!isTop} style={StyleSheet.absoluteFill}>
-            <OpenSheetContext value={{ isTop, close }}>{sheet}</OpenSheetContext>
+            <OpenSheetContext value={{ isTop, close }}>
+              <Boundary fallback={fallback}>{sheet}</Boundary>
+            </OpenSheetContext>
           </Inert>
         )
       })}

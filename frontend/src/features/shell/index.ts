@@ -1,4 +1,3 @@
 export * from './components/AppRoot'
 export * from './components/HomeTabs'
 export * from './components/NotFoundScreen'
-export * from './components/RenderErrorScreen'

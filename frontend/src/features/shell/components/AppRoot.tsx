@@ -13,6 +13,7 @@ import { loadAccount } from '@/services/account'
 import { useDeviceSettings } from '@/stores/deviceSettings'
 import { darkPalette, fontFiles, lightPalette, ThemeProvider } from '@/theme'
 import { AppScreens } from './AppScreens'
+import { AppBoundary, RenderErrorSheet } from './RenderErrorScreen'
 
 void preventAutoHideAsync()
 
@@ -58,11 +59,13 @@ export function AppRoot(): ReactElement {
           {isReady && (
             <WorkspaceProvider>
               <RemindersProvider>
-                <BrandTheme>
-                  <SheetHost>
-                    <AppScreens />
-                  </SheetHost>
-                </BrandTheme>
+                <AppBoundary>
+                  <BrandTheme>
+                    <SheetHost fallback={(fault) => <RenderErrorSheet {...fault} />}>
+                      <AppScreens />
+                    </SheetHost>
+                  </BrandTheme>
+                </AppBoundary>
               </RemindersProvider>
             </WorkspaceProvider>
           )}

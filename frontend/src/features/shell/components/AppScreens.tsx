@@ -9,6 +9,7 @@ import { useShownWorkspace } from '@/features/workspace'
 import { usableKey, useAccount } from '@/services/account'
 import { useCompanion } from '@/stores/companion'
 import { usePalette } from '@/theme'
+import { ScreenBoundary } from './RenderErrorScreen'
 import { WorkspaceGate } from './WorkspaceGate'
 
 const routesWithoutWorkspace = ['sign-in', 'switch']
@@ -36,13 +37,15 @@ export function AppScreens(): ReactElement {
     <SyncBar>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas } }}
-        screenLayout={({ route, children }) =>
-          routesWithoutWorkspace.includes(route.name) ? (
-            children
-          ) : (
-            <WorkspaceGate>{children}</WorkspaceGate>
-          )
-        }
+        screenLayout={({ route, children }) => (
+          <ScreenBoundary holdsDeals={route.name === '(home)'}>
+            {routesWithoutWorkspace.includes(route.name) ? (
+              children
+            ) : (
+              <WorkspaceGate>{children}</WorkspaceGate>
+            )}
+          </ScreenBoundary>
+        )}
       />
       {shownKey && (
         <Fragment key={shownKey}>

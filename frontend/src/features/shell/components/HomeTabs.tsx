@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, Inert, Tappable, Text } from '@/components/ui'
 import { InView } from '@/features/workspace'
 import { makeStyles, size, space } from '@/theme'
+import { ScreenBoundary } from './RenderErrorScreen'
 
 const tabs = [
   { route: 'index', label: 'Deals', icon: House },
@@ -65,7 +66,11 @@ export function HomeTabs(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ route, children }) => (
+        <TabScene>
+          <ScreenBoundary holdsDeals={route.name === 'index'}>{children}</ScreenBoundary>
+        </TabScene>
+      )}
       tabBar={({ state, navigation }) => (
         <TabBar
           current={state.routes[state.index]?.name}
