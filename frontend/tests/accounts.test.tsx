@@ -1,14 +1,17 @@
-import { readdirSync } from 'node:fs'
+import { existsSync } from 'node:fs'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromURL'
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
+import { act, screen, waitFor } from 'expo-router/testing-library'
 import { Share } from 'react-native'
 import { useAccount } from '@/services/account'
 import appConfig from '../app.config'
 import { calendarEvents } from './standIns/calendar'
 import { fetchNow, network } from './standIns/network'
-import { notifications, pendingReminders, tapReminder } from './standIns/notifee'
+import { notifications, ringDueReminders, tapReminder } from './standIns/notifee'
 import { keychain } from './standIns/secureStore'
+import { sharedFiles } from './standIns/sharing'
+import { nativeSqlite } from './standIns/sqlite'
+import { accountSteps, sharedOnDisk, signOut, storedToken } from './support/accounts'
 import {
   choose,
   fill,
@@ -18,53 +21,16 @@ import {
   quitApp,
   restartApp,
   see,
-  startApp,
   tap,
 } from './support/app'
 import { setClock } from './support/clock'
-import { addProperty, enterTerms } from './support/deals'
-import { documentsPath, wipeDisk } from './support/disk'
+import { addDealWithReminder, enterTerms, remindedAddresses } from './support/deals'
+import { cachePath, wipeDisk } from './support/disk'
 import { PASSWORD, runServer } from './support/server'
 
 const server = runServer()
 const now = '2025-03-03T18:00:00Z'
-
-const storedToken = () => JSON.parse(keychain.get('sign-in')!).token as string
-const remindedAddresses = () => pendingReminders().map(({ body }) => body!.split(' · ')[1])
-const onDisk = () =>
-  readdirSync(documentsPath(), { recursive: true, encoding: 'utf8' }).filter((name) =>
-    /[0-9a-f-]{36}/.test(name),
-  )
-
-async function signIn(email: string) {
-  await fill({ Email: email, 'Server address': server.url })
-  // The first is the choice of that name.
-  fireEvent.changeText(screen.getAllByLabelText('Password')[1]!, PASSWORD)
-  await tap('Sign in')
-}
-
-/** Starts a fresh install inside a workspace that someone else owns. */
-async function startAsMember(role: string) {
-  const owner = server.signUp('Olive Owner')
-  const member = server.signUp('Dana Reyes')
-  const workspace = { name: 'Northside', brokerage: null, region: 'US' }
-  const { id } = owner.call('POST /workspaces', { ...workspace, timeZone: 'America/Chicago' })
-  const { code } = owner.call(`POST /workspaces/${id}/invites`, { email: member.email, role })
-  member.call('POST /invites/accept', { code })
-  await startApp({ now })
-  await addDealWithReminder('1 Local Lane')
-  restartApp('/sign-in')
-  await signIn(member.email)
-  await tap(/^Northside/)
-  await see('No properties yet')
-  return { owner, member, memberRoute: `/workspaces/${id}/members/${member.id}` }
-}
-
-async function addDealWithReminder(address: string) {
-  await addProperty(address)
-  await enterTerms({ 'Acceptance date': '2025-03-03', 'Inspection days': '10' })
-  await waitFor(() => expect(remindedAddresses()).toContain(address))
-}
+const { signIn, startAsMember } = accountSteps(server, now)
 
 async function addToCalendar() {
   await openTab('Deadlines')
@@ -121,7 +87,7 @@ test('reminders span the workspaces, and a removal leaves nothing behind', async
   await addDealWithReminder('2 Shared Street')
   await addToCalendar()
   expect(remindedAddresses().sort()).toEqual(['1 Local Lane', '2 Shared Street'])
-  expect(onDisk()).not.toEqual([])
+  expect(sharedOnDisk()).not.toEqual([])
 
   restartApp()
   await see('2 Shared Street')
@@ -137,11 +103,78 @@ test('reminders span the workspaces, and a removal leaves nothing behind', async
   owner.call(`DELETE ${memberRoute}`)
   await leaveAndReturn()
   await see(/You are no longer a member of Northside/)
-  await waitFor(() => expect(onDisk()).toEqual([]))
+  await waitFor(() => expect(sharedOnDisk()).toEqual([]))
   expect(remindedAddresses()).toEqual(['1 Local Lane'])
   expect(calendarEvents()).toEqual([])
   await tap(/^Local/)
   await see('1 Local Lane')
+})
+
+test('signing out takes away the reminders that rang and the last shared file', async () => {
+  await startAsMember('coordinator')
+  await addDealWithReminder('2 Shared Street')
+  await tap('Generate')
+  await tap(/^Summary/)
+  await waitFor(() => expect(sharedFiles).toHaveLength(1))
+  expect(existsSync(cachePath('outbox'))).toBe(true)
+  setClock('2025-03-13T18:00:00Z')
+  ringDueReminders()
+  const showing = () => [...notifications.displayed.values()].map(({ body }) => body).join()
+  expect(showing()).toContain('2 Shared Street')
+
+  await signOut()
+  await waitFor(() => expect(sharedOnDisk()).toEqual([]))
+  expect(showing()).toContain('1 Local Lane')
+  expect(showing()).not.toContain('2 Shared Street')
+  expect(existsSync(cachePath('outbox'))).toBe(false)
+})
+
+test.each(['before', 'after'])(
+  'an erase that is cut short %s the database goes is finished at the next launch',
+  async (moment) => {
+    const { owner, memberRoute } = await startAsMember('coordinator')
+    await addDealWithReminder('2 Shared Street')
+    const { deleteDatabaseAsync: erase } = nativeSqlite
+    const cutShort = jest
+      .spyOn(nativeSqlite, 'deleteDatabaseAsync')
+      .mockImplementationOnce(async (path) => {
+        if (moment === 'after') await erase(path)
+        await new Promise(() => undefined)
+      })
+    owner.call(`DELETE ${memberRoute}`)
+    await leaveAndReturn()
+    await waitFor(() => expect(cutShort).toHaveBeenCalled())
+    cutShort.mockRestore()
+    expect(sharedOnDisk().length > 0).toBe(moment === 'before')
+
+    network.isOnline = false
+    restartApp()
+    await see('1 Local Lane')
+    await waitFor(() => expect(useAccount.getState().copies).toEqual([]))
+    expect(sharedOnDisk()).toEqual([])
+    expect(remindedAddresses()).toEqual(['1 Local Lane'])
+  },
+)
+
+test('a deadline copied from Local rings once, and twice only when the two differ', async () => {
+  await startAsMember('agent')
+  restartApp('/switch')
+  await tap(/^Local/)
+  await openTab('Settings')
+  await tap(/^Copy to workspace/)
+  await tap(/1 Local Lane/, 'checkbox')
+  await tap('Copy 1 deal')
+  await see('1 deal copied')
+  const { key } = useAccount.getState().copies[0]!
+  await waitFor(() =>
+    expect([...notifications.triggers.keys()]).toEqual([expect.stringContaining(key)]),
+  )
+
+  restartApp()
+  await tap(/1 Local Lane/)
+  await enterTerms({ 'Inspection days': '12' })
+  await tap('Confirm dates')
+  await waitFor(() => expect(remindedAddresses()).toEqual(['1 Local Lane', '1 Local Lane']))
 })
 
 test('unsent work waits for its own user, through an ended sign-in and another user, and reminders follow the role', async () => {
@@ -163,11 +196,7 @@ test('unsent work waits for its own user, through an ended sign-in and another u
   await waitFor(() => expect(calendarEvents()).toEqual([]))
   expect(remindedAddresses()).toEqual(['1 Local Lane'])
 
-  restartApp('/switch')
-  await tap('Sign out')
-  await see('Sign out?')
-  await tap('Sign out')
-  await see('1 Local Lane')
+  await signOut()
   restartApp('/sign-in')
   await signIn(member.email)
   await tap(/^Northside/)

@@ -33,7 +33,7 @@ async function startDevice(key: string, user: { id: string; email: string }, wor
   })
   const open = await openWorkspace(key, { api, workspaceId, userId: user.id })
   const onRemoved = jest.fn()
-  const stop = keepInSync(open, onRemoved)
+  const stop = keepInSync(open, { onRemoved, onOutcome: () => undefined })
   stops.push(stop)
   const loop = syncLoopOf(open)!
   await loop.syncNow()

@@ -1,7 +1,8 @@
 import { MessageChannel, receiveMessageOnPort, Worker } from 'node:worker_threads'
 import axios, { AxiosError } from 'axios'
 
-export const network = { isOnline: true, requests: [] as string[] }
+/** A call whose address holds `blocks` gets no answer. */
+export const network = { isOnline: true, blocks: null as string | null, requests: [] as string[] }
 
 const FETCHER = `
   const { parentPort } = require('node:worker_threads')
@@ -50,12 +51,13 @@ axios.defaults.adapter = async (config) => {
   network.requests.push(url)
   const headers = config.headers.toJSON(true) as Record<string, string>
   const method = config.method!.toUpperCase()
-  const answer = network.isOnline && fetchNow(url, { method, headers, body: config.data })
+  const isLetThrough = network.isOnline && !(network.blocks && url.includes(network.blocks))
+  const answer = isLetThrough && fetchNow(url, { method, headers, body: config.data })
   if (!answer) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)
   const response = { ...answer, statusText: '', data: answer.text, config }
   if (config.validateStatus?.(answer.status) ?? true) return response
   throw new AxiosError('Request failed', AxiosError.ERR_BAD_RESPONSE, config, null, response)
 }
 
-beforeEach(() => void Object.assign(network, { isOnline: true, requests: [] }))
+beforeEach(() => void Object.assign(network, { isOnline: true, blocks: null, requests: [] }))
 afterAll(() => fetcher?.terminate())

@@ -5,6 +5,7 @@ const MOST_PENDING = isAndroid ? 50 : 64
 const EXACT_ALARM_TYPES = [2, 3, 4]
 const EVENT = 'app.notifee.notification-event'
 const PRESS = 1
+const DISPLAYED = 1
 
 interface Notification {
   id: string
@@ -29,6 +30,8 @@ const untouched = () => ({
   beforeScheduling: undefined as (() => Promise<void>) | undefined,
   channels: new Set<string>(),
   triggers: new Map<string, { notification: Notification; trigger: Trigger }>(),
+  /** What has rung and is still in the notification centre. */
+  displayed: new Map<string, Notification>(),
   launchedBy: null as Notification | null,
 })
 
@@ -51,7 +54,10 @@ export function ringDueReminders() {
   const due = [...notifications.triggers.values()].filter(
     ({ trigger }) => trigger.timestamp <= Date.now(),
   )
-  for (const { notification } of due) notifications.triggers.delete(notification.id)
+  for (const { notification } of due) {
+    notifications.triggers.delete(notification.id)
+    notifications.displayed.set(notification.id, notification)
+  }
   return due.map(({ notification }) => notification)
 }
 
@@ -87,8 +93,11 @@ NativeModules.NotifeeApiModule = {
     notifications.launchedBy && { notification: notifications.launchedBy },
   getTriggerNotifications: async () => [...notifications.triggers.values()],
   cancelTriggerNotification: async (id: string) => void notifications.triggers.delete(id),
-  cancelAllNotificationsWithIds: async (ids: string[]) =>
-    ids.forEach((id) => notifications.triggers.delete(id)),
+  getDisplayedNotifications: async () =>
+    [...notifications.displayed].map(([id, notification]) => ({ id, notification })),
+  cancelDisplayedNotification: async (id: string) => void notifications.displayed.delete(id),
+  cancelAllNotificationsWithIds: async (ids: string[], type: number) =>
+    ids.forEach((id) => notifications[type === DISPLAYED ? 'displayed' : 'triggers'].delete(id)),
 
   /** As on the phones, a reminder that cannot be kept is dropped without an error. */
   async createTriggerNotification(notification: Notification, trigger: Trigger) {

@@ -85,6 +85,8 @@ const mockModule = {
   },
 }
 
+export { mockModule as nativeSqlite }
+
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => mockModule)
 jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync: () => undefined,

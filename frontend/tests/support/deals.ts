@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library'
+import { screen, waitFor } from 'expo-router/testing-library'
+import { pendingReminders } from '../standIns/notifee'
 import { choose, fill, gone, openTab, tap } from './app'
 
 /** From the Deals List, adds a property and lands on its Overview. */
@@ -22,4 +23,12 @@ export async function enterTerms(values: Record<string, string>) {
   await fill(values)
   await tap('Save terms')
   await gone('Save terms')
+}
+
+export const remindedAddresses = () => pendingReminders().map(({ body }) => body!.split(' · ')[1])
+
+export async function addDealWithReminder(address: string) {
+  await addProperty(address)
+  await enterTerms({ 'Acceptance date': '2025-03-03', 'Inspection days': '10' })
+  await waitFor(() => expect(remindedAddresses()).toContain(address))
 }

@@ -13,7 +13,7 @@ export interface AccountState {
   lastServer: string | null
   /** The user's workspaces, as the server last listed them. */
   joined: JoinedWorkspace[]
-  /** The user's copies, and those in which someone who signed out left unsent work. */
+  /** The user's copies, and those in which someone who signed out left what the server may lack. */
   copies: WorkspaceCopy[]
   activeKey: string
 }
@@ -46,6 +46,15 @@ export function isSameHolder(one: Holder, other: Holder | null): boolean {
 
 export function ownCopies({ copies, user }: AccountState): WorkspaceCopy[] {
   return copies.filter((copy) => isSameHolder(copy, user) && !copy.fate)
+}
+
+/** Notes whether the server is known to hold the user's copy with this key, or all of them. */
+export function withDoubt(state: AccountState, isInDoubt: boolean, key?: string): WorkspaceCopy[] {
+  const changed = ownCopies(state).filter(
+    (copy) => copy.key === (key ?? copy.key) && Boolean(copy.isInDoubt) !== isInDoubt,
+  )
+  if (changed.length === 0) return state.copies
+  return state.copies.map((copy) => (changed.includes(copy) ? { ...copy, isInDoubt } : copy))
 }
 
 /** The active workspace's key. Null while it is a shared one that waits for a new sign-in. */

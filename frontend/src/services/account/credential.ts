@@ -1,6 +1,6 @@
 import type { SignedIn } from '@deal-workspace/shared'
 import { Api, ApiError } from '../api'
-import { isSameHolder, storeAccount, useAccount } from './accountState'
+import { isSameHolder, storeAccount, useAccount, withDoubt } from './accountState'
 import { secret } from './secret'
 import type { Holder } from './types'
 
@@ -31,9 +31,15 @@ export async function dropCredential(): Promise<Api | null> {
   return dropped && new Api(dropped.server, { authorization: () => bearer(dropped) })
 }
 
+/** A server that was restored from a backup refuses an account that it has lost in the same way. */
+async function markExpired(): Promise<void> {
+  const state = useAccount.getState()
+  if (!state.user || state.user.isExpired) return
+  await storeAccount({ user: { ...state.user, isExpired: true }, copies: withDoubt(state, true) })
+}
+
 async function expire(): Promise<void> {
-  const { user } = useAccount.getState()
-  if (user) await storeAccount({ user: { ...user, isExpired: true } })
+  await markExpired()
   await dropCredential()
 }
 
@@ -44,7 +50,7 @@ export async function loadCredential(): Promise<void> {
   const stored = JSON.parse(text ?? 'null') as Credential | null
   current = stored && isSameHolder(stored, user) ? stored : null
   if (!user) void secret.erase().catch(() => undefined)
-  else if (!current) await storeAccount({ user: { ...user, isExpired: true } })
+  else if (!current) await markExpired()
 }
 
 async function refreshIfOld(api: Api, holder: Holder): Promise<void> {

@@ -3,9 +3,10 @@ import { LOCAL_WORKSPACE_KEY, openWorkspace, type OpenWorkspace } from '../openW
 import { ACCOUNT_STORAGE_KEY, ownCopies, storeAccount, useAccount } from './accountState'
 import { closeCopy } from './closeCopy'
 import { apiFor } from './credential'
+import { inheritCopies } from './memberships'
 import { watchOtherTabs } from './otherTabs'
 import { loadAccount } from './signIn'
-import type { Fate, WorkspaceCopy } from './types'
+import type { WorkspaceCopy } from './types'
 
 export interface OpenState {
   /** The local workspace, and each copy of the device's user. */
@@ -47,10 +48,9 @@ export class DeviceWorkspaces {
       for (const copy of ownCopies(account).sort((one, other) => isActive(other) - isActive(one)))
         await this.attempt(copy.key, () => this.open(copy))
       this.state.setState({ hasTriedAll: true })
-      for (const copy of account.copies) {
-        const { fate } = copy
-        if (fate) await this.attempt(copy.key, () => this.retire(copy, fate))
-      }
+      for (const copy of account.copies)
+        if (copy.fate) await this.attempt(copy.key, () => this.retire(copy))
+      void inheritCopies()
     })
     return this.queue
   }
@@ -67,13 +67,13 @@ export class DeviceWorkspaces {
     return opened
   }
 
-  private async retire(copy: WorkspaceCopy, fate: Fate): Promise<void> {
+  private async retire(copy: WorkspaceCopy): Promise<void> {
     const open = await this.open(copy)
     // The user may have entered it again meanwhile.
     if (!useAccount.getState().copies.includes(copy)) return
     this.handles.delete(copy.key)
     this.publish()
-    const kept = (await closeCopy(open, fate)) ? [{ ...copy, fate: undefined }] : []
+    const kept = (await closeCopy(open, copy)) ? [{ ...copy, fate: undefined }] : []
     const { copies } = useAccount.getState()
     await storeAccount({ copies: copies.flatMap((other) => (other === copy ? kept : other)) })
   }

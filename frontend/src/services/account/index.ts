@@ -1,5 +1,5 @@
 export { ownCopies, usableKey, useAccount, type AccountState } from './accountState'
-export { countWorkOnlyHere } from './closeCopy'
+export { countWorkOnlyHere, mayBeOnlyCopy } from './closeCopy'
 export { apiFor } from './credential'
 export * from './deviceWorkspaces'
 export * from './memberships'

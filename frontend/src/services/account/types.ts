@@ -18,8 +18,8 @@ export interface DeviceUser extends Holder, Omit<Account, 'id'> {
   isExpired: boolean
 }
 
-/** A shelved copy is kept for its user if it holds unsent work, and is otherwise erased too. */
-export type Fate = 'shelve' | 'erase'
+/** A shelved copy is kept for its user if the server may lack any of it, and is otherwise erased. */
+type Fate = 'shelve' | 'erase'
 
 /** One user's copy of a shared workspace on this device. */
 export interface WorkspaceCopy extends Holder {
@@ -27,6 +27,10 @@ export interface WorkspaceCopy extends Holder {
   key: string
   workspaceId: string
   name: string
+  /** Its user's address, which outlasts an account that the server loses. */
+  email: string
+  /** It has not synced since a failure or a refusal, so this may be the only copy. */
+  isInDoubt?: boolean
   /** What is still to be done with it, now that it is out of use. */
   fate?: Fate
 }

@@ -7,6 +7,8 @@ const folderOf = (workspaceKey: string): Directory =>
 export async function removeFileFolder(workspaceKey: string): Promise<void> {
   const folder = folderOf(workspaceKey)
   if (folder.exists) folder.delete()
+  // Downloads that a crash cut short.
+  for (const entry of Paths.cache.list()) if (entry.name.startsWith(workspaceKey)) entry.delete()
 }
 
 export async function openFileFolder(workspaceKey: string): Promise<FileFolder> {

@@ -60,6 +60,13 @@ export const notifier: Notifier = {
 
   cancel: (id) => notifee.cancelTriggerNotification(id),
 
+  async dismiss(isChosen) {
+    for (const { notification } of await notifee.getDisplayedNotifications()) {
+      const { id } = notification
+      if (id && isChosen(id)) await notifee.cancelDisplayedNotification(id)
+    }
+  },
+
   async pending() {
     return (await notifee.getTriggerNotifications()).map(({ notification: { id, data } }) => ({
       id: String(id),

@@ -4,6 +4,7 @@ import type { Notifier } from './types'
 const CHECK_EVERY_MS = 15_000
 
 const reminders = new Map<string, Reminder>()
+const rung = new Map<string, Notification>()
 const listeners = new Set<(id: string) => void>()
 
 // One long timer would stand still while the computer sleeps, and overflows after 24 days.
@@ -12,6 +13,7 @@ setInterval(() => {
     if (Date.parse(fireAt) > Date.now()) continue
     reminders.delete(id)
     const notification = new Notification(title, { body, tag: id, requireInteraction: true })
+    rung.set(id, notification)
     notification.addEventListener('click', () => {
       notification.close()
       window.focus()
@@ -25,6 +27,9 @@ export const notifier: Notifier = {
     if (Date.parse(fireAt) > Date.now()) reminders.set(id, { id, fireAt, title, body })
   },
   cancel: async (id) => void reminders.delete(id),
+  async dismiss(isChosen) {
+    for (const [id, notification] of rung) if (isChosen(id)) notification.close()
+  },
   pending: async () => [...reminders.values()],
   async permission() {
     if (!('Notification' in window)) return 'denied'

@@ -6,6 +6,8 @@ export interface Notifier {
   /** Replaces any reminder with this id. A time that has passed is skipped. */
   schedule(id: string, fireAt: Instant, title: string, body: string): Promise<void>
   cancel(id: string): Promise<void>
+  /** Takes away the reminders that have rung and still show, where their id is chosen. */
+  dismiss(isChosen: (id: string) => boolean): Promise<void>
   /** What the device says that it holds. */
   pending(): Promise<Reminder[]>
   permission(): Promise<NotifierPermission>

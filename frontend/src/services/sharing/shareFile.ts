@@ -3,25 +3,31 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import type { OutgoingDraft, OutgoingFile } from './types'
 
+const outbox = (): Directory => new Directory(Paths.cache, 'outbox')
+
+/** Removes the copy of what was last shared. */
+export async function emptyOutbox(): Promise<void> {
+  if (outbox().exists) outbox().delete()
+}
+
 /** The recipient sees the file's own name, so what is shared is always a copy. */
-function newOutboxFile(name: string): File {
+async function newOutboxFile(name: string): Promise<File> {
   // Android returns before the other app has read the copy, so it stays until the next share.
-  const outbox = new Directory(Paths.cache, 'outbox')
-  if (outbox.exists) outbox.delete()
-  outbox.create({ intermediates: true })
-  const copy = new File(outbox, portableFileName(name))
-  copy.create()
+  await emptyOutbox()
+  outbox().create({ intermediates: true, idempotent: true })
+  const copy = new File(outbox(), portableFileName(name))
+  copy.create({ overwrite: true })
   return copy
 }
 
 export async function shareFile({ bytes, name, mimeType }: OutgoingFile): Promise<void> {
-  const copy = newOutboxFile(name)
+  const copy = await newOutboxFile(name)
   copy.write(bytes)
   await shareAsync(copy.uri, { mimeType, dialogTitle: name })
 }
 
 export async function draftOutgoing(name: string, mimeType: string): Promise<OutgoingDraft> {
-  const draft = newOutboxFile(name)
+  const draft = await newOutboxFile(name)
   return {
     async append(bytes) {
       const handle = draft.open(FileMode.Append)

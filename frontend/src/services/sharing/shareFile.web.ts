@@ -18,18 +18,24 @@ export async function shareFile({ bytes, name, mimeType }: OutgoingFile): Promis
   download(new Blob([bytes], { type: mimeType }), name)
 }
 
-async function removeDownloaded(outbox: FileSystemDirectoryHandle): Promise<void> {
+async function openOutbox(): Promise<FileSystemDirectoryHandle> {
+  const root = await navigator.storage.getDirectory()
+  return root.getDirectoryHandle('outbox', { create: true })
+}
+
+/** Removes the copies of what was downloaded at least this long ago. */
+export async function emptyOutbox(ageMs = 0): Promise<void> {
+  const outbox = await openOutbox()
   for await (const entry of outbox.values()) {
     const { lastModified } = await (entry as FileSystemFileHandle).getFile()
-    if (Date.now() - lastModified >= DOWNLOAD_ENDS_WITHIN_MS) await outbox.removeEntry(entry.name)
+    if (ageMs === 0 || Date.now() - lastModified >= ageMs) await outbox.removeEntry(entry.name)
   }
 }
 
 export async function draftOutgoing(name: string, mimeType: string): Promise<OutgoingDraft> {
-  const root = await navigator.storage.getDirectory()
-  const outbox = await root.getDirectoryHandle('outbox', { create: true })
+  const outbox = await openOutbox()
   // A draft that will not go now is tried again before the next.
-  const tidy = (): Promise<void> => removeDownloaded(outbox).catch(() => undefined)
+  const tidy = (): Promise<void> => emptyOutbox(DOWNLOAD_ENDS_WITHIN_MS).catch(() => undefined)
   await tidy()
   const draft = await outbox.getFileHandle(crypto.randomUUID(), { create: true })
   const stream = await draft.createWritable()

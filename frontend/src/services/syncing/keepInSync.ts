@@ -15,8 +15,16 @@ function onReconnect(listener: () => void): () => void {
   })
 }
 
+interface SyncListeners {
+  onOutcome(hasSynced: boolean): void
+  onRemoved(): void
+}
+
 /** Syncs a workspace now, after each write, on reconnect, on foreground and while open. Returns how to stop. */
-export function keepInSync(open: OpenWorkspace, onRemoved: () => void): () => void {
+export function keepInSync(
+  open: OpenWorkspace,
+  { onOutcome, onRemoved }: SyncListeners,
+): () => void {
   const loop = syncLoopOf(open)
   if (!loop) return () => undefined
   const foreground = AppState.addEventListener('change', (state) => {
@@ -26,7 +34,11 @@ export function keepInSync(open: OpenWorkspace, onRemoved: () => void): () => vo
     () => loop.stop(),
     () => foreground.remove(),
     onReconnect(() => void loop.syncNow()),
-    loop.health.subscribe(({ isRemoved }) => isRemoved && onRemoved()),
+    loop.onSynced(() => onOutcome(true)),
+    loop.health.subscribe(({ problem, isRemoved }) => {
+      if (isRemoved) onRemoved()
+      else if (problem) onOutcome(false)
+    }),
   ]
   loop.start()
   return () => stops.forEach((stop) => stop())

@@ -10,10 +10,12 @@ const LONGEST_WAIT_MS = 60_000
 /** Lets the screen answer first, and a burst of taps travel together. */
 const AFTER_WRITE_MS = 300
 const SLOW_MS = 2000
+const FORGOTTEN =
+  'The server does not know you in this workspace, as can happen when it is restored from a backup. Ask an owner to invite you again. If the workspace itself is gone, export its deals: this may be the only copy.'
 
 export interface SyncHealth {
   /** Why the last run failed. */
-  problem: { message: string; needsUpdate: boolean } | null
+  problem: { message: string; needsUpdate: boolean; isForgotten: boolean } | null
   /** Why a file has not gone up. */
   fileProblem: string | null
   /** A run has failed or is slow. Until then a marker on each edit would only flicker. */
@@ -115,8 +117,13 @@ export class SyncLoop {
       this.failures++
       const answer = error instanceof ApiError ? error : null
       const message = answer?.message ?? `This device could not store the changes. (${error})`
+      const isForgotten = answer?.status === 403 && !answer.isRemoved
       this.health.setState({
-        problem: { message, needsUpdate: answer?.status === 426 },
+        problem: {
+          message: isForgotten ? FORGOTTEN : message,
+          needsUpdate: answer?.status === 426,
+          isForgotten,
+        },
         isDelayed: true,
         isRemoved: answer?.isRemoved ?? false,
       })

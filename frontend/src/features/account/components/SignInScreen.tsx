@@ -68,7 +68,7 @@ export function SignInScreen({ onBack, onSignedIn }: SignInScreenProps): ReactEl
         {user?.isExpired && (
           <Notice
             tone="warning"
-            text={`Your sign-in has ended. Anything that you have not sent is kept, and is sent when you sign in again as ${user.email}.`}
+            text={`Your sign-in has ended. Anything that you have not sent is kept, and is sent when you sign in again as ${user.email}. If your password no longer works, use an email link.`}
           />
         )}
         <Stack>

@@ -4,12 +4,22 @@ import type { ReactElement } from 'react'
 import { routes, startOverAt } from '@/components/navigation'
 import { ConfirmSheet, Loaded, Notice, useSheets } from '@/components/ui'
 import { useOpenState } from '@/features/workspace'
-import { countWorkOnlyHere, signOut, type DeviceUser } from '@/services/account'
+import {
+  countWorkOnlyHere,
+  mayBeOnlyCopy,
+  ownCopies,
+  signOut,
+  useAccount,
+  type DeviceUser,
+} from '@/services/account'
 import { askServer } from '../hooks/useServerForm'
 
 export function SignOutSheet({ user }: { user: DeviceUser }): ReactElement {
   const { closeAll } = useSheets()
   const shared = useOpenState('open').filter(({ link }) => link)
+  const inDoubt = ownCopies(useAccount()).filter((copy) =>
+    shared.some((open) => open.key === copy.key && mayBeOnlyCopy(open, copy)),
+  )
   const unsent = useQuery({
     queryKey: ['unsent', shared.map(({ key }) => key)],
     queryFn: async () =>
@@ -26,7 +36,7 @@ export function SignOutSheet({ user }: { user: DeviceUser }): ReactElement {
   return (
     <ConfirmSheet
       title="Sign out?"
-      text="Your shared workspaces leave this device, with their reminders and calendar events. The Local workspace stays."
+      text="Shared workspaces that are in sync leave this device. The reminders and calendar events of shared deals are removed. The Local workspace stays."
       confirmLabel={unsent.data ? 'Sign out anyway' : 'Sign out'}
       destructive
       onConfirm={() => askServer(leave)}
@@ -41,6 +51,12 @@ export function SignOutSheet({ user }: { user: DeviceUser }): ReactElement {
           )
         }
       </Loaded>
+      {inDoubt.map(({ key, name }) => (
+        <Notice
+          key={key}
+          text={`${name} is not in sync, and this may be its only copy. It stays here, hidden, until you sign in again.`}
+        />
+      ))}
     </ConfirmSheet>
   )
 }

@@ -6,6 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Button, Icon, Inline, showProblem, Text, useSheets } from '@/components/ui'
 import { countLostChanges } from '@/database/queries/syncQueue'
 import { useRead, useShownWorkspace } from '@/features/workspace'
+import type { SyncHealth } from '@/services/syncing'
 import { makeStyles, size, space } from '@/theme'
 import { useSyncHealth } from '../hooks/useSync'
 import { LostChangesSheet } from './LostChangesSheet'
@@ -21,17 +22,23 @@ function useReadOnlyToast(forbidden: number | undefined): void {
   }, [forbidden])
 }
 
+/** A failure that trying again will not mend. */
+function standstillOf({ problem }: SyncHealth): string | null {
+  if (problem?.needsUpdate) return 'An update is needed to sync'
+  return problem?.isForgotten ? 'This workspace is not syncing' : null
+}
+
 function Alert({ onShown }: { onShown(isShown: boolean): void }): ReactElement | null {
   const styles = useStyles()
   const sheets = useSheets()
   const { bottom, left, right } = useSafeAreaInsets()
-  const needsUpdate = useSyncHealth(({ problem }) => problem?.needsUpdate ?? false)
+  const standstill = useSyncHealth(standstillOf)
   const { data: lost } = useRead({ key: ['lostCount'], reads: ['sync'] }, ({ db }) =>
     countLostChanges(db),
   )
   useReadOnlyToast(lost?.forbidden)
   const count = lost?.all ?? 0
-  const isShown = count > 0 || needsUpdate
+  const isShown = count > 0 || standstill !== null
   useEffect(() => {
     onShown(isShown)
     return () => onShown(false)
@@ -45,7 +52,7 @@ function Alert({ onShown }: { onShown(isShown: boolean): void }): ReactElement |
         <Text role="alert" variant="smallStrong" pinned style={styles.text}>
           {count > 0
             ? `${countOf(count, 'change')} of yours ${count === 1 ? 'was' : 'were'} not kept`
-            : 'An update is needed to sync'}
+            : standstill}
         </Text>
         <Button
           compact

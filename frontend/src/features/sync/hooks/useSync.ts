@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { createStore, useStore } from 'zustand'
 import { useOpenWorkspace, useOpenWorkspaces } from '@/features/workspace'
-import { discardWorkspace } from '@/services/account'
+import { discardWorkspace, noteSyncOutcome } from '@/services/account'
 import { healthy, keepInSync, syncLoopOf, type SyncHealth } from '@/services/syncing'
 
 const localHealth = createStore(() => healthy)
@@ -10,7 +10,12 @@ const localHealth = createStore(() => healthy)
 export function useSyncLoops(): void {
   const workspaces = useOpenWorkspaces()
   useEffect(() => {
-    const stops = workspaces.map((open) => keepInSync(open, () => void discardWorkspace(open.key)))
+    const stops = workspaces.map((open) =>
+      keepInSync(open, {
+        onOutcome: (hasSynced) => void noteSyncOutcome(open.key, hasSynced),
+        onRemoved: () => void discardWorkspace(open.key),
+      }),
+    )
     return () => stops.forEach((stop) => stop())
   }, [workspaces])
 }
