@@ -1,6 +1,4 @@
 import * as shared from '..'
-import { archiveMoves, type ArchiveBookend } from './archiveMoves'
-import { brandingMoves } from './brandingMoves'
 import type { ActionName, Dice, InputOf, Moves } from './dice'
 import { plainProperty } from './memoryWorkspace'
 
@@ -69,12 +67,13 @@ type Bookend =
   | 'deleteProperty'
   | 'assignDeal'
   | 'copyDeal'
-  | ArchiveBookend
 
 /** A random input for each action. The type makes a new action a compile error until it is here. */
 export const moves: Moves<Exclude<ActionName, Bookend>> = {
-  ...archiveMoves,
-  ...brandingMoves,
+  setBranding: (dice) => ({
+    brokerage: dice.text(),
+    primaryColor: dice.one([null, '#1E3A8A', '#C8102E']),
+  }),
   editProperty: (dice) => ({ ...property(dice), propertyId: dice.id('property') }),
   addAnotherDeal: (dice) => ({ propertyId: dice.id('property'), side: 'buyer', clientId: null }),
   advanceStage: (dice) => ({ stage: dice.key(shared.stageLabels) }),
