@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { createSharedWorkspace, inviteAndJoin, signUp } from './steps/accounts'
 import { button, choice, fill, openTab, sheet, startApp } from './steps/app'
+import { pickWith } from './steps/files'
 import { preview, printedPages } from './steps/printouts'
 import { makePhoto } from './steps/repairs'
 import { checkScreen } from './support/screens'
@@ -8,12 +9,6 @@ import { storedFiles } from './support/storedFiles'
 import { expect, test } from './support/test'
 
 const logo = (page: Page) => page.getByRole('img', { name: 'Brokerage logo' }).first()
-
-async function choosePicture(page: Page, row: RegExp, file: Awaited<ReturnType<typeof makePhoto>>) {
-  const chooser = page.waitForEvent('filechooser')
-  await button(page, row).click()
-  await (await chooser).setFiles(file)
-}
 
 test('a brand dresses the app and its printouts, and can be reset', async ({ page }) => {
   await startApp(page, { now: '2026-09-15T15:00:00Z' })
@@ -31,11 +26,11 @@ test('a brand dresses the app and its printouts, and can be reset', async ({ pag
   await button(page, 'Save colours').click()
 
   const broken = { name: 'logo.png', mimeType: 'image/png', buffer: Buffer.from('not a picture') }
-  await choosePicture(page, /^Logo/, broken)
+  await pickWith(button(page, /^Logo/), broken)
   await expect(page.getByText(/could not be read as a picture/)).toBeVisible()
-  await choosePicture(page, /^Logo/, await makePhoto(page, 'Côté'))
+  await pickWith(button(page, /^Logo/), await makePhoto(page, 'Côté'))
   await expect(logo(page)).toBeVisible()
-  await choosePicture(page, /^Background image/, await makePhoto(page, ''))
+  await pickWith(button(page, /^Background image/), await makePhoto(page, ''))
   await expect(button(page, 'Remove background image')).toBeVisible()
   await checkScreen(page, 'branding')
 
@@ -73,7 +68,7 @@ test("a teammate gets the owner's brand once it can be fetched, and cannot chang
   await signUp(page, 'Olive Owner')
   await createSharedWorkspace(page)
   await openTab(page, 'Settings')
-  await choosePicture(page, /^Logo/, await makePhoto(page, 'Harbor'))
+  await pickWith(button(page, /^Logo/), await makePhoto(page, 'Harbor'))
   await expect(logo(page)).toBeVisible()
 
   const teammate = await newDevice()

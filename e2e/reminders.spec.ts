@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs'
 import type { Locator, Page } from '@playwright/test'
 import { button, openTab, section, sheet, startApp } from './steps/app'
 import { addDeadline, confirmDateMoves, deadlineRow } from './steps/deadlines'
 import { addProperty } from './steps/deals'
+import { downloadWith } from './steps/files'
 import { enterTerms } from './steps/terms'
 import { checkScreen } from './support/screens'
 import { expect, test } from './support/test'
@@ -20,11 +20,7 @@ async function startWithInspectionDeadline(page: Page) {
   await openTab(page, 'Deadlines')
 }
 
-async function download(page: Page, control: Locator) {
-  const started = page.waitForEvent('download')
-  await control.click()
-  return readFileSync(await (await started).path(), 'utf8')
-}
+const download = async (control: Locator) => String((await downloadWith(control)).buffer)
 
 test('acceptance 3: a 10-day inspection contingency makes a deadline, and a reminder is scheduled', async ({
   page,
@@ -75,7 +71,7 @@ test('blocked notifications say so, and the calendar file keeps its ids', async 
   await checkScreen(page, 'reminders-steps')
   await page.keyboard.press('Escape')
 
-  const all = await download(page, button(page, 'Add all to Calendar'))
+  const all = await download(button(page, 'Add all to Calendar'))
   expect(all.match(/DTSTART.*/g)).toEqual([
     'DTSTART;VALUE=DATE:20250313',
     'DTSTART;VALUE=DATE:20250320',
@@ -87,8 +83,9 @@ test('blocked notifications say so, and the calendar file keeps its ids', async 
   await button(page, 'Save terms').click()
   await confirmDateMoves(page)
   await openTab(page, 'Deadlines')
+  await expect(deadlineRow(page, 'Inspection contingency')).toContainText('Mar 14, 2025')
   await deadlineRow(page, 'Inspection contingency').click()
-  const moved = await download(page, button(page, 'Add to Calendar'))
+  const moved = await download(button(page, 'Add to Calendar'))
   expect(moved).toContain('DTSTART;VALUE=DATE:20250314')
   expect(moved.match(/UID.*/g)).toEqual([all.match(/UID.*/)![0]])
 })

@@ -2,6 +2,7 @@ import { button, choice, fill, openTab, section, sheet, startApp } from './steps
 import { approveBid, recordBid, requestBids } from './steps/bids'
 import { addProperty } from './steps/deals'
 import { makePdf } from './steps/documents'
+import { downloadWith } from './steps/files'
 import { addFinding } from './steps/inspection'
 import { attach, completeRepairWithPhoto, makePhoto } from './steps/repairs'
 import { enterTerms } from './steps/terms'
@@ -76,9 +77,7 @@ test('a repair from a bid is scheduled, evidenced, verified and reopened', async
   await button(page, 'Open Invoice.pdf').click()
   await expect(page.locator('[data-page-number="1"] canvas').first()).toBeInViewport()
   await checkScreen(page, 'attachment-pdf')
-  const download = page.waitForEvent('download')
-  await button(page, 'Share Invoice.pdf').click()
-  expect((await download).suggestedFilename()).toBe('Invoice.pdf')
+  expect((await downloadWith(button(page, 'Share Invoice.pdf'))).name).toBe('Invoice.pdf')
   await button(page, 'Close').click()
   await button(page, 'Close').click()
   await expect(card).toContainText('Ends after closing')

@@ -3,6 +3,7 @@ import { createSharedWorkspace, inviteAndJoin, signUp } from './steps/accounts'
 import { button, field, openTab, section, sheet } from './steps/app'
 import { addProperty, moveToStage } from './steps/deals'
 import { expectPageShown } from './steps/documents'
+import { downloadWith } from './steps/files'
 import { logOffer } from './steps/offers'
 import { checkScreen } from './support/screens'
 import { expect, test } from './support/test'
@@ -87,9 +88,7 @@ test('a viewer can read and export a deal, and edit nothing', async ({
 
   await expectSection(page, 'Deadlines', 'Add deadline', `${deadlines}|Add all to Calendar`)
   await expectSheet(page, /^Inspection contingency/, 'Mark done', 'Add to Calendar')
-  const calendarFile = page.waitForEvent('download')
-  await button(page, 'Add all to Calendar').click()
-  expect((await calendarFile).suggestedFilename()).toMatch(/\.ics$/)
+  expect((await downloadWith(button(page, 'Add all to Calendar'))).name).toMatch(/\.ics$/)
 
   const steps = '2 bids|Repair'
   const filters = 'All|Safety|Major|Minor|Filter'

@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs'
 import { PDFDocument } from '@cantoo/pdf-lib'
 import { button, choice, field, fill, openTab, section, startApp } from './steps/app'
 import { addProperty } from './steps/deals'
 import { expectPageShown, pdfFile, readDocument } from './steps/documents'
+import { downloadWith } from './steps/files'
 import { capture, photoOfPage } from './steps/scans'
 import { checkScreen } from './support/screens'
 import { storedFiles } from './support/storedFiles'
@@ -70,9 +70,7 @@ test('three photos become three pages, through an interruption', async ({ page }
   await button(page, 'Back').click()
   await expect(button(page, 'Scan')).toBeVisible()
   await readDocument(page, 'Signed addendum')
-  const started = page.waitForEvent('download')
-  await button(page, 'Share').click()
-  const pdf = await PDFDocument.load(readFileSync(await (await started).path()))
+  const pdf = await PDFDocument.load((await downloadWith(button(page, 'Share'))).buffer)
   expect(
     pdf.getPages().map((sheet) => [sheet.getWidth(), sheet.getHeight(), sheet.getRotation().angle]),
   ).toEqual([

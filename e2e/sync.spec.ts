@@ -35,7 +35,7 @@ async function renameDeadline(page: Page, title: string, newTitle: string) {
   await button(page, 'Close').click()
 }
 
-test('check 11: a deadline added in airplane mode reaches a teammate, and a lost edit is told', async ({
+test('acceptance 11: a deadline added in airplane mode reaches a teammate, and a lost edit is told', async ({
   page: olivia,
   newDevice,
 }) => {

@@ -77,7 +77,7 @@ export async function invite(owner: Page, email: string, role: string) {
 }
 
 /** From the Workspace Picker. Lands on the Deals List. */
-export async function joinWithCode(page: Page, code: string) {
+async function joinWithCode(page: Page, code: string) {
   await button(page, 'Join with a code').click()
   await fill(sheet(page), { 'Invite code': code })
   await button(page, 'Join').click()

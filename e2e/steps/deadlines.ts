@@ -27,9 +27,3 @@ export async function confirmDateMoves(page: Page, ...moves: string[]) {
   await button(page, 'Confirm dates').click()
   await expect(button(page, 'Confirm dates')).toBeHidden()
 }
-
-export async function markDeadlineDone(page: Page, title: string) {
-  const box = section(page).getByRole('checkbox', { name: `${title} done`, exact: true })
-  await box.click()
-  await expect(box).toBeChecked()
-}

@@ -1,6 +1,7 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib'
 import { expect, type Page } from '@playwright/test'
 import { button, field, section } from './app'
+import { pickWith } from './files'
 
 export interface TestFile {
   name: string
@@ -27,9 +28,7 @@ export async function makePdf(pages: number, name = 'Inspection report.pdf') {
 
 /** Taps Import PDF, in the Documents section or the document picker, and picks these files. */
 export async function chooseFiles(page: Page, files: TestFile | TestFile[] | string | string[]) {
-  const chooser = page.waitForEvent('filechooser')
-  await button(page, 'Import PDF').click()
-  await (await chooser).setFiles(files)
+  await pickWith(button(page, 'Import PDF'), files)
 }
 
 /** In the Documents section, imports a made file or a path. */

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test'
 import { button, choice, openTab, section, sheet } from './app'
+import type { TestFile } from './documents'
+import { pickWith } from './files'
 
 /** A PNG drawn by the browser. Each label gives different bytes. */
 export async function makePhoto(page: Page, label = 'Done') {
@@ -20,13 +22,13 @@ export async function makePhoto(page: Page, label = 'Done') {
   return { name: `${label}.png`, mimeType: 'image/png', buffer }
 }
 
-type Upload = Awaited<ReturnType<typeof makePhoto>>
-
 /** In an open finding, repair or checklist item. */
-export async function attach(page: Page, source: 'Camera' | 'Photos' | 'File', ...files: Upload[]) {
-  const chooser = page.waitForEvent('filechooser')
-  await button(sheet(page), source).click()
-  await (await chooser).setFiles(files)
+export async function attach(
+  page: Page,
+  source: 'Camera' | 'Photos' | 'File',
+  ...files: TestFile[]
+) {
+  await pickWith(button(sheet(page), source), files)
 }
 
 /** Completes the repair that `title` names, or else the first one, and closes its sheet. */

@@ -2,6 +2,7 @@ import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib'
 import { expect, type Page } from '@playwright/test'
 import { button, openTab } from './app'
 import { importPdf, pdfFile, type TestFile } from './documents'
+import { pickWith } from './files'
 
 /** A photo of a printed page, drawn by the browser. */
 export async function photoOfPage(page: Page, heading: string, width = 900, height = 1200) {
@@ -26,9 +27,7 @@ export async function photoOfPage(page: Page, heading: string, width = 900, heig
 
 /** On the Scan screen, taps Camera, Photos or a Retake button, and hands it these photos. */
 export async function capture(page: Page, source: string, ...photos: TestFile[]) {
-  const chooser = page.waitForEvent('filechooser')
-  await button(page, source).click()
-  await (await chooser).setFiles(photos)
+  await pickWith(button(page, source), photos)
   await expect(page.getByLabel('Adding pages')).toBeHidden()
 }
 

@@ -10,7 +10,7 @@ export const serverFolder = join(
 export const mailFile = (to: string) => join(serverFolder, `${encodeURIComponent(to)}.txt`)
 
 /** The last mail to an address. A link or an invite has arrived once the app says that it is sent. */
-export function latestMailTo(email: string): string {
+function latestMailTo(email: string): string {
   return readFileSync(mailFile(email), 'utf8')
 }
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
-import { readFileSync } from 'node:fs'
 import type { Page } from '@playwright/test'
 import { button } from '../steps/app'
+import { downloadWith } from '../steps/files'
 
 export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex')
 
@@ -16,8 +16,6 @@ export const storedFiles = (page: Page) =>
 
 /** Taps Share, and gives the name and hash of what comes out. */
 export async function shareOut(page: Page, buttonName = 'Share') {
-  const started = page.waitForEvent('download')
-  await button(page, buttonName).click()
-  const download = await started
-  return { name: download.suggestedFilename(), hash: sha256(readFileSync(await download.path())) }
+  const { name, buffer } = await downloadWith(button(page, buttonName))
+  return { name, hash: sha256(buffer) }
 }

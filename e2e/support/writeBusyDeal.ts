@@ -1,8 +1,8 @@
 // Writes the deal of `busyDeal.ts` through the real write path, and prints the database as JSON.
-import { createHash } from 'node:crypto'
 import * as shared from '@deal-workspace/shared'
 import { plainProperty } from '@deal-workspace/shared/testing'
 import { openTestStore } from '../../frontend/tests/sqlite/testStore'
+import { keyOf } from '../../frontend/tests/support/hashes'
 import { HOSTILE } from './busyDeal'
 
 const UNBROKEN = 'https://example.com/' + 'report'.repeat(30) + '/END'
@@ -15,9 +15,6 @@ const defects = [
   ['Slow drain at the second sink', 'minor', 'Main bathroom', null],
   ['Fogged window pane', 'minor', 'Bedroom 2', 'The seal has failed.'],
 ] as const
-
-const keyFor = (name: string, extension: string) =>
-  `${createHash('sha256').update(name).digest('hex')}.${extension}`
 
 async function write(findings: number, photos: number) {
   let now = '2025-03-01T16:00:00.000Z'
@@ -42,12 +39,12 @@ async function write(findings: number, photos: number) {
     run(action, { ...input, transactionId })
   const deal = async () => shared.dealFrom(await store.read({ transactionIds: [transactionId] }))!
   const file = async (title: string, category: shared.DocumentCategory, pageCount: number) => {
-    const stored = { fileKey: keyFor(title, 'pdf'), byteSize: pageCount * 90_000, pageCount }
+    const stored = { fileKey: keyOf(title, 'pdf'), byteSize: pageCount * 90_000, pageCount }
     return (await act(shared.addDocument, { title, category, ...stored })).document.id
   }
   const photoKeys: string[] = []
   const photograph = (owner: shared.AttachmentOwner) => {
-    photoKeys.push(keyFor(`photo ${photoKeys.length}`, 'jpg'))
+    photoKeys.push(keyOf(`photo ${photoKeys.length}`, 'jpg'))
     return act(shared.addAttachment, { owner, name: null, fileKey: photoKeys.at(-1)!, byteSize: 1 })
   }
 
@@ -120,7 +117,7 @@ async function write(findings: number, photos: number) {
   now = '2025-03-20T21:15:00.000Z'
   await photograph({ repairId })
   await photograph({ repairId })
-  const invoice = { name: 'Invoice 1042.pdf', fileKey: keyFor('invoice', 'pdf'), byteSize: 1 }
+  const invoice = { name: 'Invoice 1042.pdf', fileKey: keyOf('invoice', 'pdf'), byteSize: 1 }
   await act(shared.addAttachment, { owner: { repairId }, ...invoice })
   await act(shared.setRepairStatus, { repairId, status: 'complete' })
 
