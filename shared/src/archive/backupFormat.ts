@@ -3,11 +3,13 @@ import {
   activityEntrySchema,
   dealRecordFields,
   fileKeyField,
+  fileKeysOf,
   idField,
   instantField,
   recordFields,
   recordKinds,
   recordTypes,
+  type AnyRecord,
   type RecordType,
 } from '../records'
 
@@ -25,7 +27,7 @@ export type BackupRow = Record<string, unknown>
 
 const provenance = { writtenBy: idField }
 
-export const backupRowSchemas: Record<BackupTable, z.ZodObject> = {
+const backupRowSchemas: Record<BackupTable, z.ZodObject> = {
   ...(Object.fromEntries(
     recordTypes.map((type) => [type, recordKinds[type].schema.extend(provenance)]),
   ) as Record<string, z.ZodObject> as Record<RecordType, z.ZodObject>),
@@ -109,20 +111,10 @@ export function parsePart({ table, rows }: BackupPart, text: string): BackupRow[
   })
 }
 
-const fileFieldsByTable = new Map(
-  backupTables.map((table) => [
-    table,
-    Object.entries(backupRowSchemas[table].shape)
-      .filter(
-        ([, field]) => (field instanceof z.ZodNullable ? field.unwrap() : field) === fileKeyField,
-      )
-      .map(([name]) => name),
-  ]),
-)
-
 /** The keys of the stored files that these rows name. */
 export function filesNamedBy(table: BackupTable, rows: readonly BackupRow[]): string[] {
-  return (fileFieldsByTable.get(table) ?? [])
-    .flatMap((field) => rows.map((row) => row[field]))
-    .filter((key) => typeof key === 'string')
+  if (table === 'tombstone') return []
+  if (table === 'activityEntry' || table === 'scanPage')
+    return rows.map(({ fileKey }) => fileKey).filter((key) => typeof key === 'string')
+  return rows.flatMap((row) => fileKeysOf(table, row as AnyRecord))
 }

@@ -11,8 +11,7 @@ import {
   type BackupPart,
   type BackupRow,
 } from '@deal-workspace/shared'
-import type { Bytes } from '../files'
-import { isIntact } from './isIntact'
+import { isIntact, type Bytes } from '../files'
 import { zipEntries, type ZipEntry, type ZipSource } from './readZip'
 
 /** Well above any file or part that the app writes. */

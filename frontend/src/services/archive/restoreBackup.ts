@@ -1,9 +1,8 @@
 import { filesNamedBy, recordTypes } from '@deal-workspace/shared'
 import { replaceRows } from '@/database/backup/replaceRows'
-import type { FileFolder } from '../files'
+import { isIntact, type FileFolder } from '../files'
 import type { OpenWorkspace } from '../openWorkspace'
 import { BackupArchive } from './backupArchive'
-import { isIntact } from './isIntact'
 import type { Report } from './progress'
 import type { ZipSource } from './readZip'
 

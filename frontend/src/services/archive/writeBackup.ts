@@ -10,9 +10,8 @@ import {
 } from '@deal-workspace/shared'
 import type { Database } from '@/database'
 import { countRows, readBackupRows } from '@/database/backup/readRows'
-import { fileKeyOf, type FileFolder } from '../files'
+import { fileKeyOf, isIntact, type FileFolder } from '../files'
 import type { OpenWorkspace } from '../openWorkspace'
-import { isIntact } from './isIntact'
 import type { Report } from './progress'
 import type { AddToZip } from './writeZip'
 

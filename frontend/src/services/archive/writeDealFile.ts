@@ -1,7 +1,6 @@
 import { dealFileEntries, portableFileName, type Deal } from '@deal-workspace/shared'
-import type { Bytes, FileStore } from '../files'
+import { isIntact, type Bytes, type FileStore } from '../files'
 import type { OutgoingFile } from '../sharing'
-import { isIntact } from './isIntact'
 import type { Report } from './progress'
 import type { AddToZip } from './writeZip'
 

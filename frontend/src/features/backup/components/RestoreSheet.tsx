@@ -1,10 +1,10 @@
 import { BadBackup, countOf, formatInstant } from '@deal-workspace/shared'
-import { getCalendars } from 'expo-localization'
 import { useEffect, useState, type ReactElement } from 'react'
 import { JobProgress, useJob } from '@/components/job'
 import { Button, messageOf, Notice, Sheet, showDone, Text, useThisSheet } from '@/components/ui'
 import { useOpenWorkspace } from '@/features/workspace'
 import { checkBackup, restoreBackup, type CheckedBackup } from '@/services/archive'
+import { devicePlace } from '@/services/devicePlace'
 import type { PickedFile } from '@/services/picker'
 import { formDrafts } from '@/stores/formDrafts'
 import { describeBackup, describeStored } from '../describeContents'
@@ -54,7 +54,7 @@ export function RestoreSheet({ picked }: { picked: PickedFile }): ReactElement {
   if (isConfirmed) return <Restoring name={picked.name} checked={checked} />
 
   const { manifest } = checked.archive
-  const madeAt = formatInstant(manifest.madeAt, getCalendars()[0].timeZone ?? 'UTC')
+  const madeAt = formatInstant(manifest.madeAt, devicePlace().timeZone)
   return (
     <Sheet
       title={TITLE}
