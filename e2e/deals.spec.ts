@@ -152,6 +152,9 @@ test('the list keeps its search through a long stay in a deal, and shows what ch
 
 test('a failed write says so, keeps the form and changes nothing', async ({ page }) => {
   await startApp(page)
+  // A reload drops the prepared statements, so that the insert's SQL is sent again.
+  await page.reload()
+  await expect(button(page, 'Add property')).toBeVisible()
   // SQLite's worker rejects the trail's insert once, after the property's own rows are written.
   await page.evaluate(() => {
     const send = Worker.prototype.postMessage

@@ -134,12 +134,16 @@ test('the sample deal is dated from today, and its Overview leads to what needs 
   await checkScreen(page, 'deals-sample')
 })
 
-test('onboarding shows the disclaimer and one way in', async ({ page }) => {
+test('onboarding shows the disclaimer and the ways in', async ({ page }) => {
   await page.addInitScript(
     () => (localStorage['device-settings'] = '{"state":{"theme":"system"},"version":0}'),
   )
   await page.goto('/')
   await expect(page.getByText(/not legal advice/)).toBeVisible()
-  await expect(page.getByRole('button')).toHaveText(['Use on this device'])
+  await expect(page.getByRole('button')).toHaveText([
+    'Use on this device',
+    'Sign in',
+    'Restore from a backup',
+  ])
   await checkScreen(page, 'onboarding')
 })
