@@ -1,6 +1,7 @@
 import { recordTypes, type Applied } from '@deal-workspace/shared'
+import { deleteRows, storeTombstones } from './deletions'
 import { refreshDealCards } from './refreshDealCards'
-import { listOf, toRow, upsertRows } from './rows'
+import { toRow, upsertRows } from './rows'
 import type { Database } from './schema'
 
 /** Writes an action's rows, tombstones and Activity entries. The caller holds the transaction. */
@@ -15,29 +16,18 @@ export async function storeChanges(
       type,
       ofType.flatMap(({ after }) => (after ? { ...toRow(type, after), writtenBy } : [])),
     )
-    const deletedIds = ofType.filter(({ after }) => !after).map(({ id }) => id)
-    if (deletedIds.length > 0)
-      await trx.deleteFrom(type).where('id', 'in', listOf(deletedIds)).execute()
+    await deleteRows(
+      trx,
+      type,
+      ofType.filter(({ after }) => !after),
+    )
   }
 
-  const revivedIds = changes
-    .filter(({ before, after, version }) => !before && after && version > 1)
-    .map(({ id }) => id)
-  if (revivedIds.length > 0)
-    await trx.deleteFrom('tombstone').where('id', 'in', listOf(revivedIds)).execute()
-  await upsertRows(
+  const revived = changes.filter(({ before, after, version }) => !before && after && version > 1)
+  await deleteRows(trx, 'tombstone', revived)
+  await storeTombstones(
     trx,
-    'tombstone',
-    changes
-      .filter(({ after }) => !after)
-      .map(({ id, type, transactionId, version, dismissed }) => ({
-        id,
-        type,
-        transactionId,
-        version,
-        dismissed: Number(dismissed),
-        writtenBy,
-      })),
+    changes.flatMap((change) => (change.after ? [] : { ...change, writtenBy })),
   )
   await upsertRows(trx, 'activityEntry', entries)
   await refreshDealCards(trx, changes)
