@@ -29,7 +29,6 @@ export const recordTypes = [
   ...dealRecordTypes,
 ] as const
 
-export type DealRecordType = (typeof dealRecordTypes)[number]
 export type RecordType = (typeof recordTypes)[number]
 
 /** A field that holds another record's id, or a list of them. */

@@ -8,7 +8,6 @@ export const propertyTypeLabels = {
   multi: 'Multi-family',
   land: 'Land',
 }
-export type PropertyType = keyof typeof propertyTypeLabels
 
 export const propertySchema = z.object({
   ...recordFields,
