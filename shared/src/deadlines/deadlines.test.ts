@@ -75,6 +75,12 @@ test('a milestone names the days that count for it', () => {
   })
 })
 
+test('the repair response is not offered for after the inspection contingency', () => {
+  setTerms({ inspectionDays: 7 })
+  const response = milestonesOnOffer(deal()).find(({ source }) => source === 'repairResponse')
+  expect(response?.period.offsetDays).toBe(7)
+})
+
 test('a cash land deal starts with no milestone for a loan or a building', () => {
   transactionId = workspace.addDeal({ type: 'land' })
   setTerms({ financingType: 'cash' })

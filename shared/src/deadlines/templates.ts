@@ -33,12 +33,13 @@ function template(
   }
 }
 
-const usualMilestones: readonly DeadlineTemplate[] = [
+const usualMilestones = ({ inspectionDays }: Terms): DeadlineTemplate[] => [
   template('earnestMoney', 'Earnest money', 'acceptance', 3),
   template('disclosures', 'Seller disclosures', 'acceptance', 7),
   template('association', 'Association documents', 'acceptance', 10),
   template('title', 'Title commitment', 'acceptance', 14),
-  template('repairResponse', 'Repair response', 'acceptance', 15),
+  // Once the inspection contingency has ended, an answer can come too late to save the deposit.
+  template('repairResponse', 'Repair response', 'acceptance', inspectionDays ?? 15),
   template('closingDisclosure', 'Closing Disclosure', 'closing', -3, 'disclosure'),
   template('walkthrough', 'Final walkthrough', 'closing', -1, 'calendar'),
   template('possession', 'Possession', 'closing', 0, 'calendar'),
@@ -68,7 +69,7 @@ export function templatesFromTerms(terms: Terms): DeadlineTemplate[] {
 export function milestonesOnOffer({ terms, deadlines }: Deal): DeadlineTemplate[] {
   const sources = new Set(deadlines.map(({ source }) => source))
   const titles = new Set(deadlines.map(({ title }) => foldForSearch(title)))
-  return [...templatesFromTerms(terms), ...usualMilestones].filter(
+  return [...templatesFromTerms(terms), ...usualMilestones(terms)].filter(
     ({ source, title }) => !sources.has(source) && !titles.has(foldForSearch(title)),
   )
 }
