@@ -4,6 +4,7 @@ import { migrate } from '@/database/migrate'
 import { WorkspaceStore } from '@/database/workspaceStore'
 import { Api } from '@/services/api/api'
 import { syncOnce } from '@/services/sync/syncOnce'
+import { runOn } from '../../../frontend/tests/sqlite/runOn'
 import { emptyDatabase } from '../../../frontend/tests/sqlite/testStore'
 import type { TestUser } from '../support'
 
@@ -41,12 +42,7 @@ export async function openDevice(
     all,
     sync: (through: Partial<SyncTransport> = {}, setbacks = 0) =>
       syncOnce(store, { ...transport, ...through }, workspaceId, setbacks),
-    /** Throws the refusal, where there is one. */
-    async run<Input, Result>(...args: Parameters<typeof store.write<Input, Result>>) {
-      const outcome = await store.write(...args)
-      if (!outcome.ok) throw outcome.refusal
-      return outcome.result
-    },
+    run: runOn(store),
     deal: async (id: string) => dealFrom(await store.read({ transactionIds: [id] }))!,
     /** All that devices in step must agree on, in the order that they list it. */
     contents: () =>

@@ -1,8 +1,7 @@
 import type { ActionContext } from '../actions/types'
 import type { ActivityEntry } from '../records'
+import { capitalize } from '../values'
 import type { Teammate } from './protocol'
-
-const titleCase = (role: string): string => role.replace(/^./, (first) => first.toUpperCase())
 
 /** The Activity entry for someone joining, changing role or being removed. */
 export function memberEntry(
@@ -26,7 +25,7 @@ export function memberEntry(
     targetId: after.id,
     targetLabel: after.name,
     section: 'overview',
-    detail: `Role: ${roles.map(titleCase).join(' → ')}`,
+    detail: `Role: ${roles.map(capitalize).join(' → ')}`,
     at: now,
     importedBy: null,
     fileKey: null,

@@ -4,22 +4,11 @@ import {
   type RecordItem,
   type RecordType,
 } from '@deal-workspace/shared'
+import { deleteRows, storeTombstones } from '../deletions'
 import { listOf, toRow, upsertRows } from '../rows'
 import type { Database } from '../schema'
 
 type ItemsByType = { [Item in FeedItem as Item['type']]?: Item[] }
-
-async function deleteRows(
-  trx: Database,
-  table: RecordType | 'tombstone',
-  items: readonly RecordItem[],
-): Promise<void> {
-  if (items.length === 0) return
-  await trx
-    .deleteFrom(table)
-    .where('id', 'in', listOf(items.map(({ id }) => id)))
-    .execute()
-}
 
 /** A row's `rowid` is its place in the server's order of creation, so that lists agree everywhere. */
 async function applyRecords(trx: Database, type: RecordType, items: RecordItem[]): Promise<void> {
@@ -37,18 +26,7 @@ async function applyRecords(trx: Database, type: RecordType, items: RecordItem[]
       record ? Object.assign(toRow(type, record), { writtenBy, rowid: born }) : [],
     ),
   )
-  await upsertRows(
-    trx,
-    'tombstone',
-    gone.map(({ id, transactionId, version, dismissed, writtenBy }) => ({
-      id,
-      type,
-      transactionId,
-      version,
-      dismissed: Number(dismissed),
-      writtenBy,
-    })),
-  )
+  await storeTombstones(trx, gone)
 }
 
 /** Stores one page of the server's items as they are. */
