@@ -176,17 +176,3 @@ export class FeedRepository {
     )
   }
 }
-
-/** The workspace records of several workspaces, in one query. */
-export async function workspaceItems(db: Db, ids: readonly string[]): Promise<RecordItem[]> {
-  const rows = await inChunks(ids, (chunk) =>
-    db
-      .selectFrom('feedItem')
-      .select('body')
-      .where('workspaceId', 'in', chunk)
-      .where('key', 'in', chunk)
-      .whereRef('key', '=', 'workspaceId')
-      .execute(),
-  )
-  return parseBodies(rows)
-}

@@ -5,7 +5,7 @@ import { liveInvites } from '../repositories/invites'
 import { membershipsOf } from '../repositories/members'
 import { saveAndPublishMember } from './members'
 import { describeAccount } from './signIn'
-import { startFeed, workspaceRecords } from './sync'
+import { startFeed, workspaceRecord } from './sync'
 
 export async function createWorkspace(
   db: Db,
@@ -25,7 +25,7 @@ export async function namesOfWorkspace(
   db: Db,
   workspaceId: string,
 ): Promise<Omit<JoinedWorkspace, 'role'>> {
-  const [workspace] = await workspaceRecords(db, [workspaceId])
+  const workspace = await workspaceRecord(db, workspaceId)
   if (!workspace) throw new Error(`Workspace ${workspaceId} has members but no record.`)
   return { id: workspaceId, name: workspace.name, brokerage: workspace.brokerage }
 }

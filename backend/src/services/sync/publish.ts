@@ -14,7 +14,7 @@ import {
   type Workspace,
 } from '@deal-workspace/shared'
 import type { Db } from '../../db'
-import { feedKeyOf, FeedRepository, workspaceItems } from '../../repositories/feed'
+import { feedKeyOf, FeedRepository } from '../../repositories/feed'
 import { contextFor, FeedWriter } from './feedWriter'
 
 const entryItem = (record: ActivityEntry, { nextNumber }: FeedWriter): EntryItem => ({
@@ -83,8 +83,9 @@ export async function markFile(
   if ((before?.isAwaited ?? true) !== isAwaited) await writer.publish([item])
 }
 
-export async function workspaceRecords(db: Db, ids: readonly string[]): Promise<Workspace[]> {
-  return (await workspaceItems(db, ids)).map(({ record }) => record as Workspace)
+export async function workspaceRecord(db: Db, workspaceId: string): Promise<Workspace | undefined> {
+  const [item] = await new FeedRepository(db, workspaceId).itemsBy('key', [workspaceId])
+  return item?.record as Workspace | undefined
 }
 
 export async function isFileAwaited(db: Db, workspaceId: string, key: string): Promise<boolean> {
