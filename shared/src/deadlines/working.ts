@@ -48,7 +48,7 @@ export function countedDate(period: Period, deal: CountingBasis): DateString | n
   return count && countDays(count)
 }
 
-export function wordPeriod({ anchor, offsetDays }: Pick<Period, 'anchor' | 'offsetDays'>): string {
+function wordPeriod({ anchor, offsetDays }: Pick<Period, 'anchor' | 'offsetDays'>): string {
   if (offsetDays === 0) return `The day of ${anchor}`
   return `${countOf(Math.abs(offsetDays), 'day')} ${offsetDays < 0 ? 'before' : 'after'} ${anchor}`
 }
