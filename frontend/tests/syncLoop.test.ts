@@ -5,6 +5,7 @@ import { awaitedFileKeys, pendingIds } from '@/database/queries/syncQueue'
 import { Api } from '@/services/api'
 import { openWorkspace } from '@/services/openWorkspace'
 import { keepInSync, syncLoopOf } from '@/services/syncing'
+import { runOn } from './sqlite/runOn'
 import { setAppState } from './standIns/appState'
 import { transfers } from './standIns/fileTransfers'
 import { setConnected } from './standIns/netInfo'
@@ -39,17 +40,12 @@ async function startDevice(key: string, user: { id: string; email: string }, wor
   await loop.syncNow()
   const { store, files } = open
 
-  async function addDeal() {
-    const outcome = await store.write(addProperty, plainProperty)
-    if (!outcome.ok) throw outcome.refusal
-    return outcome.result
-  }
+  const run = runOn(store)
+  const addDeal = () => run(addProperty, plainProperty)
   const addFile = (transactionId: string, title: string) =>
     files.keep(bytesOf(title), 'pdf', async (fileKey) => {
       const pdf = { title, category: 'other', fileKey, byteSize: 9, pageCount: 1 } as const
-      const outcome = await store.write(addDocument, { ...pdf, transactionId })
-      if (!outcome.ok) throw outcome.refusal
-      return outcome.result.document
+      return (await run(addDocument, { ...pdf, transactionId })).document
     })
   const count = async (table: 'transaction' | 'document' | 'lostChange') =>
     (await store.db.selectFrom(table).select('id').execute()).length

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand'
 import { LOCAL_WORKSPACE_KEY, openWorkspace, type OpenWorkspace } from '../openWorkspace'
+import { takeTurns } from '../takeTurns'
 import { ACCOUNT_STORAGE_KEY, ownCopies, storeAccount, useAccount } from './accountState'
 import { closeCopy } from './closeCopy'
 import { apiFor } from './credential'
@@ -25,7 +26,7 @@ export class DeviceWorkspaces {
   readonly state = createStore<OpenState>(() => ({ open: [], errors: {}, hasTriedAll: false }))
 
   private readonly handles = new Map<string, OpenWorkspace>()
-  private queue: Promise<unknown> = Promise.resolve()
+  private readonly inTurn = takeTurns()
 
   /** Returns how to stop. */
   start(): () => void {
@@ -41,7 +42,7 @@ export class DeviceWorkspaces {
 
   reconcile(): Promise<unknown> {
     this.publish()
-    this.queue = this.queue.then(async () => {
+    return this.inTurn(async () => {
       await this.attempt(LOCAL_WORKSPACE_KEY, () => this.open(null))
       const account = useAccount.getState()
       const isActive = ({ key }: WorkspaceCopy): number => Number(key === account.activeKey)
@@ -52,7 +53,6 @@ export class DeviceWorkspaces {
         if (copy.fate) await this.attempt(copy.key, () => this.retire(copy))
       void inheritCopies()
     })
-    return this.queue
   }
 
   private async open(copy: WorkspaceCopy | null): Promise<OpenWorkspace> {

@@ -5,6 +5,7 @@ import type { Topic, Touch } from '@/database'
 import { calendar } from '../calendar'
 import { notifier } from '../notifier'
 import type { OpenWorkspace } from '../openWorkspace'
+import { takeTurns } from '../takeTurns'
 import { linkToCalendar, reconcileCalendar } from './reconcileCalendar'
 import { reconcileReminders, type ReminderState } from './reconcileReminders'
 
@@ -37,7 +38,7 @@ export class DeviceSchedule {
     isCalendarDenied: false,
   }))
 
-  private queue: Promise<unknown> = Promise.resolve()
+  private readonly inTurn = takeTurns()
   private next: { renew: boolean; done: Promise<void> } | undefined
   private hasAsked = false
   private workspaces: readonly OpenWorkspace[] | undefined
@@ -135,11 +136,5 @@ export class DeviceSchedule {
     } catch (calendarError) {
       this.state.setState({ calendarError })
     }
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = this.queue.then(work)
-    this.queue = turn.catch(() => undefined)
-    return turn
   }
 }
