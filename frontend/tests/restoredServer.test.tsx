@@ -62,7 +62,7 @@ test('a copy outlasts signing out where the server has lost the membership', asy
 
   restartApp('/switch')
   await tap('Sign out')
-  await see(/this may be its only copy/)
+  await see(/a hidden copy is kept for you/)
   await tap('Sign out')
   await see('1 Local Lane')
   await waitFor(() => expect(isShelved()).toBe(true))

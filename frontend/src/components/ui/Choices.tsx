@@ -1,6 +1,6 @@
 import { use, type ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
-import { makeStyles, radius, size, space } from '@/theme'
+import { makeStyles, size, space } from '@/theme'
 import { Cramped } from './Layout'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -90,7 +90,8 @@ const useStyles = makeStyles((palette) => ({
   pill: {
     paddingHorizontal: 14,
     paddingVertical: 7,
-    borderRadius: radius.pill,
+    // A full pill would cut into a label that wraps.
+    borderRadius: size.control / 2,
     borderWidth: 1,
     borderColor: palette.controlOutline,
   },

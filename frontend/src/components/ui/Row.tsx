@@ -1,11 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { use, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 import { size, space, type Tone } from '@/theme'
 import { Icon, IconTile, type IconShape } from './Icon'
 import { Cramped, Stack } from './Layout'
 import { Tappable, type TapProps } from './Tappable'
 import { Text } from './Text'
+
+/** From this text size, a badge beside the title would break its words. */
+const LARGE_TEXT = 1.5
 
 export interface RowProps extends Partial<TapProps> {
   title: string
@@ -34,6 +37,7 @@ export function Row({
   ...tap
 }: RowProps): ReactElement {
   const isRoomy = !use(Cramped)
+  const isBadgeBelow = Boolean(badge) && PixelRatio.getFontScale() >= LARGE_TEXT
   const style = [
     styles.body,
     !isRoomy && styles.cramped,
@@ -47,8 +51,9 @@ export function Row({
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
         {children}
+        {isBadgeBelow && <View style={styles.badgeBelow}>{badge}</View>}
       </Stack>
-      {badge ??
+      {(isBadgeBelow ? null : badge) ??
         (onPress && !after && isRoomy && <Icon shape={ChevronRight} size={size.smallIcon} />)}
     </>
   )
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 12,
   },
+  badgeBelow: { flexDirection: 'row', paddingTop: space.xs },
   cramped: { gap: space.xs },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: 0 },

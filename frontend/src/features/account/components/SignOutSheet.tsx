@@ -36,7 +36,7 @@ export function SignOutSheet({ user }: { user: DeviceUser }): ReactElement {
   return (
     <ConfirmSheet
       title="Sign out?"
-      text="Shared workspaces that are in sync leave this device. The reminders and calendar events of shared deals are removed. The Local workspace stays."
+      text="Your shared workspaces leave this device, with their reminders and calendar events. The Local workspace stays."
       confirmLabel={unsent.data ? 'Sign out anyway' : 'Sign out'}
       destructive
       onConfirm={() => askServer(leave)}
@@ -54,7 +54,7 @@ export function SignOutSheet({ user }: { user: DeviceUser }): ReactElement {
       {inDoubt.map(({ key, name }) => (
         <Notice
           key={key}
-          text={`${name} is not in sync, and this may be its only copy. It stays here, hidden, until you sign in again.`}
+          text={`${name} is not in sync, so a hidden copy is kept for you, in case the server lacks any of it.`}
         />
       ))}
     </ConfirmSheet>
