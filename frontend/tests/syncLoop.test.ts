@@ -154,6 +154,7 @@ describe('the loop', () => {
     await pass(2 * MINUTE)
     expect(dana.health().problem).toEqual({
       needsUpdate: true,
+      isForgotten: false,
       message: expect.stringMatching(/update/i),
     })
     expect(await pendingIds(dana.store.db)).toContain(dealId)
