@@ -3,6 +3,7 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
 import { MissingScreen } from '@/components/navigation'
 import { Loaded, ReadOnly, Screen, Sheet, SheetWrapper, Text } from '@/components/ui'
 import { useActor, useRead } from '@/features/workspace'
+import { dealRead } from '../dealRead'
 import { DealContext, DealPlaceContext } from '../hooks/useDeal'
 
 interface DealProviderProps {
@@ -20,9 +21,7 @@ export function DealProvider({
   inSheet,
   children,
 }: DealProviderProps): ReactElement | null {
-  const query = useRead({ key: ['deal', transactionId], transactionId }, (store) =>
-    store.read({ transactionIds: [transactionId] }),
-  )
+  const query = useRead(...dealRead(transactionId))
   const actor = useActor()
   const deal = useMemo(() => query.data && dealFrom(query.data), [query.data])
   const place = useMemo(() => ({ transactionId, isOnDealScreen }), [transactionId, isOnDealScreen])

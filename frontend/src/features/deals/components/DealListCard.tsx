@@ -6,12 +6,11 @@ import {
   type DealCard,
   type WallClock,
 } from '@deal-workspace/shared'
-import { router } from 'expo-router'
 import UserCheck from 'lucide-react-native/icons/user-check'
 import { memo, type ReactElement } from 'react'
-import { routes } from '@/components/navigation'
 import { DueChip } from '@/components/DueChip'
 import { Card, Icon, Inline, Stack, Text } from '@/components/ui'
+import { useOpenDeal } from '@/features/current-deal'
 import { StageChip } from '@/features/stages'
 import { PendingSync } from '@/features/sync'
 import { makeStyles, size, space } from '@/theme'
@@ -31,11 +30,12 @@ export const DealListCard = memo(function DealListCard({
   assignee,
 }: DealListCardProps): ReactElement {
   const styles = useStyles()
+  const openDeal = useOpenDeal()
   const client = card.clientName
     ? `${sideLabels[card.side]}: ${card.clientName}`
     : `${sideLabels[card.side]} side`
   return (
-    <Card onPress={() => router.navigate(routes.deal(card.transactionId))}>
+    <Card onPress={() => openDeal(card.transactionId)}>
       <Inline spread wrap>
         <Inline wrap>
           <StageChip stage={card.stage} />

@@ -1,6 +1,13 @@
-import { hashKey, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query'
+import {
+  hashKey,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query'
 import { createContext, use, useState } from 'react'
 import type { Topic, Touch, WorkspaceStore } from '@/database'
+import type { OpenWorkspace } from '@/services/openWorkspace'
 import { useOpenWorkspace } from './useWorkspace'
 
 const PAGE_SIZE = 50
@@ -21,21 +28,36 @@ interface ReadOptions extends Dependencies {
   keepsPrevious?: boolean
 }
 
-/** Reads from SQLite, and again after each write that touches what it read. */
-export function useRead<Data>(
-  { key, reads, transactionId, keepsPrevious }: ReadOptions,
-  load: (store: WorkspaceStore) => Promise<Data>,
-): UseQueryResult<Data> {
-  const open = useOpenWorkspace()
-  const queryKey = [open.key, ...key]
-  return useQuery({
-    queryKey,
+type Load<Data> = (store: WorkspaceStore) => Promise<Data>
+export type Read<Data> = [options: ReadOptions, load: Load<Data>]
+
+function queryOf<Data>(
+  open: OpenWorkspace,
+  ...[{ key, reads, transactionId }, load]: Read<Data>
+): { queryKey: unknown[]; queryFn(): Promise<Data>; meta: { dependencies: Dependencies } } {
+  return {
+    queryKey: [open.key, ...key],
     queryFn: () => load(open.store),
-    meta: { dependencies: { reads, transactionId } satisfies Dependencies },
+    meta: { dependencies: { reads, transactionId } },
+  }
+}
+
+/** Starts a read that the next screen will make. */
+export function useReadAhead(): <Data>(...read: Read<Data>) => Promise<void> {
+  const open = useOpenWorkspace()
+  const client = useQueryClient()
+  return (...read) => client.prefetchQuery(queryOf(open, ...read))
+}
+
+/** Reads from SQLite, and again after each write that touches what it read. */
+export function useRead<Data>(options: ReadOptions, load: Load<Data>): UseQueryResult<Data> {
+  const query = queryOf(useOpenWorkspace(), options, load)
+  return useQuery({
+    ...query,
     subscribed: use(InView),
     // A hidden screen's answer can leave the cache. Showing it again keeps the screen's place.
     placeholderData: (data, last) =>
-      keepsPrevious || last?.queryHash === hashKey(queryKey) ? data : undefined,
+      options.keepsPrevious || last?.queryHash === hashKey(query.queryKey) ? data : undefined,
   })
 }
 
