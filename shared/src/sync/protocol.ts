@@ -13,7 +13,7 @@ import type { Role } from '../roles'
 export const SYNC_PROTOCOL = 1
 
 export const MAX_PULL_ITEMS = 2000
-export const MAX_PUSH_ACTIONS = 500
+export const MAX_PUSH_ACTIONS = 1000
 export const MAX_PUSH_BYTES = 32 * 1024 * 1024
 /** At three bytes a character, an action of this length still fits in a push behind smaller ones. */
 export const MAX_ACTION_CHARACTERS = 8_000_000

@@ -11,7 +11,7 @@ import { stage } from './incoming'
 import { updateSyncState } from './state'
 
 // A larger action goes alone.
-const BATCH_CHARACTERS = MAX_ACTION_CHARACTERS / 16
+const BATCH_CHARACTERS = MAX_ACTION_CHARACTERS / 5
 
 /** The oldest actions that have no answer yet, each row with its record's latest queued version. */
 export async function nextBatch(db: Database, share: number): Promise<PushedAction[]> {
