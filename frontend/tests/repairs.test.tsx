@@ -6,7 +6,7 @@ import { chooseFiles } from './standIns/documentPicker'
 import { camera } from './standIns/imagePicker'
 import { fill, gone, openTab, restartApp, see, startApp, tap } from './support/app'
 import { addProperty } from './support/deals'
-import { documentsPath } from './support/disk'
+import { cachePath, documentsPath } from './support/disk'
 import { readPhoto } from './support/photos'
 
 const storedFiles = () => readdirSync(documentsPath('files/local'))
@@ -48,6 +48,7 @@ test('a repair is completed with a photo once the camera is allowed, and takes f
     height: 2400,
     subject: 'heater',
   })
+  expect(readdirSync(cachePath())).toEqual([])
   await tap('Mark complete')
   await see(/^Completed /)
 

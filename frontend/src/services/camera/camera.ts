@@ -1,10 +1,12 @@
 import { photoSizeProblem } from '@deal-workspace/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { File, Paths } from 'expo-file-system'
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker'
 import { uprightPicture } from './scaling'
@@ -14,20 +16,37 @@ const ERRAND_KEY = 'photo-errand'
 const PHOTO: PictureShape = { longestSide: 2400, format: 'jpeg' }
 const MOST_PHOTOS_AT_ONCE = 20
 
+async function photoOf(
+  { uri, fileName, fileSize, width, height }: ImagePickerAsset,
+  shape: PictureShape,
+): Promise<Photo> {
+  const name = fileName ? `"${fileName}"` : 'The photo'
+  const problem = photoSizeProblem(name, fileSize ?? 0, width * height)
+  if (problem) throw new Error(problem)
+  try {
+    return await uprightPicture(uri, shape)
+  } catch (cause) {
+    throw new Error(`${name} could not be read as a picture. Try a JPEG or PNG.`, { cause })
+  }
+}
+
+/**
+ * The picker's copy holds the photo's location, and would outlive a deleted deal. For a file of
+ * unknown type, Android gives the user's own instead, which must stay.
+ */
+function discardCopy({ uri }: ImagePickerAsset): void {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete()
+}
+
 /** One at a time: each holds a full-size bitmap while it is converted. */
 async function photosOf({ assets }: ImagePickerResult, shape = PHOTO): Promise<Photo[]> {
   const photos: Photo[] = []
-  for (const { uri, fileName, fileSize, width, height } of assets ?? []) {
-    const name = fileName ? `"${fileName}"` : 'The photo'
-    const problem = photoSizeProblem(name, fileSize ?? 0, width * height)
-    if (problem) throw new Error(problem)
-    try {
-      photos.push(await uprightPicture(uri, shape))
-    } catch (cause) {
-      throw new Error(`${name} could not be read as a picture. Try a JPEG or PNG.`, { cause })
-    }
+  try {
+    for (const asset of assets ?? []) photos.push(await photoOf(asset, shape))
+    return photos
+  } finally {
+    assets?.forEach(discardCopy)
   }
-  return photos
 }
 
 /** Android may kill the app while another is in front, so the errand is stored first. */
