@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test'
-import { button, choice, field, fill, openTab, section, sheet, startApp } from './steps/app'
+import {
+  button,
+  choice,
+  field,
+  fill,
+  openTab,
+  pickNewPerson,
+  section,
+  sheet,
+  startApp,
+} from './steps/app'
 import { confirmDateMoves, deadlineRow } from './steps/deadlines'
 import { addProperty, moveToStage } from './steps/deals'
 import { acceptOffer, logOffer, offerCard } from './steps/offers'
@@ -143,4 +153,26 @@ test('another deal on the property starts blank, and each leads to the other', a
   await openTab(page, 'Overview')
   await button(page, /^Buyer side.*\$400,000/).click()
   await expect(button(page, /^Buyer side.*No price yet/)).toBeVisible()
+})
+
+test('the deals on a listing are told apart by their buyers', async ({ page }) => {
+  async function addBuyer(name: string) {
+    await button(page, 'Add participant').click()
+    await choice(sheet(page), 'Buyer').click()
+    await button(page, /^Person:/).click()
+    await pickNewPerson(page, name)
+    await button(page, 'Add to deal').click()
+  }
+  await button(page, 'Back').click()
+  await addProperty(page, { address: '7 Birch Court', side: 'Seller', client: 'Sam Lee' })
+  await addBuyer('Ana First')
+  await button(page, 'Add another deal').click()
+  await button(page, 'Start deal').click()
+  await expect(button(page, /^Seller: Sam Lee · Buyer: Ana First/)).toBeVisible()
+  await addBuyer('Bo Backup')
+  await checkScreen(page, 'listing-other-deals')
+
+  await page.goto('/')
+  await expect(button(page, /7 Birch Court/)).toHaveText([/Buyer: Bo Backup/, /Buyer: Ana First/])
+  await checkScreen(page, 'listing-deals')
 })

@@ -37,3 +37,18 @@ test('a database from a newer release is refused and left untouched', async () =
   await expect(migrate(db)).rejects.toThrow('newer version')
   expect(sqlite.serialize().equals(before)).toBe(true)
 })
+
+test('a card stored in format 1 gains its other party', async () => {
+  const { sqlite, db } = emptyDatabase()
+  sqlite.pragma('foreign_keys = OFF')
+  for (const statement of [...migrations[0]!, 'PRAGMA user_version = 1']) sqlite.exec(statement)
+  sqlite.exec(`
+    INSERT INTO dealCard (transactionId, address, locality, stage, side, urgency, updatedAt, searchText)
+    VALUES ('deal', '', '', 'offer', 'seller', '', '', '');
+    INSERT INTO person (id, version, writtenBy, name, role, searchText)
+    VALUES ('sam', 1, '', 'Sam', 'seller', ''), ('bo', 1, '', 'Bo', 'buyer', '');
+    INSERT INTO participant (id, version, writtenBy, transactionId, personId, role, isClient)
+    VALUES ('1', 1, '', 'deal', 'sam', 'seller', 1), ('2', 1, '', 'deal', 'bo', 'buyer', 0)`)
+  await migrate(db)
+  expect(sqlite.prepare('SELECT otherPartyName FROM dealCard').pluck().all()).toEqual(['Bo'])
+})

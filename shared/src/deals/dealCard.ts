@@ -1,5 +1,13 @@
 import { dueMoment, liveDeadlines } from '../deadlines/live'
-import { localityOf, type Deal, type RecordType, type Side, type Stage } from '../records'
+import {
+  localityOf,
+  otherSide,
+  sideLabels,
+  type Deal,
+  type RecordType,
+  type Side,
+  type Stage,
+} from '../records'
 import { isActiveStage } from '../stages'
 import { foldForSearch, type DateString, type Instant } from '../values'
 
@@ -12,6 +20,8 @@ export interface DealCard {
   side: Side
   assignedUserId: string | null
   clientName: string | null
+  /** The first person on the other side. */
+  otherPartyName: string | null
   priceCents: number | null
   nextTitle: string | null
   nextDueDate: DateString | null
@@ -47,6 +57,9 @@ export function dealCardOf(deal: Deal): DealCard {
     side: transaction.side,
     assignedUserId: transaction.assignedUserId,
     clientName: nameOf(participants.find(({ isClient }) => isClient)?.personId),
+    otherPartyName: nameOf(
+      participants.find(({ role }) => role === otherSide(transaction.side))?.personId,
+    ),
     priceCents: terms.priceCents,
     nextTitle: next?.title ?? null,
     nextDueDate: next?.dueDate ?? null,
@@ -59,4 +72,10 @@ export function dealCardOf(deal: Deal): DealCard {
       ),
     ),
   }
+}
+
+/** The client and the other party. A listing's deals share their seller, so only both tell them apart. */
+export function wordParties({ side, clientName, otherPartyName }: DealCard): string {
+  const client = clientName ? `${sideLabels[side]}: ${clientName}` : `${sideLabels[side]} side`
+  return otherPartyName ? `${client} · ${sideLabels[otherSide(side)]}: ${otherPartyName}` : client
 }

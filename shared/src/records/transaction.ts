@@ -17,6 +17,8 @@ export type Stage = keyof typeof stageLabels
 export const sideLabels = { buyer: 'Buyer', seller: 'Seller' }
 export type Side = keyof typeof sideLabels
 
+export const otherSide = (side: Side): Side => (side === 'buyer' ? 'seller' : 'buyer')
+
 const stageField = z.enum(keysOf(stageLabels))
 
 export const transactionSchema = z.object({

@@ -2,6 +2,7 @@ import { fieldChanges } from '../activity/describeChange'
 import {
   blankTerms,
   keysOf,
+  otherSide,
   wordingOf,
   type AgreedTerms,
   type Deal,
@@ -35,8 +36,7 @@ export function likelyNextOffer(
   deal: Deal,
   countered: Offer | undefined,
 ): { kind: OfferKind; madeBy: Side } {
-  if (countered)
-    return { kind: 'counter', madeBy: countered.madeBy === 'buyer' ? 'seller' : 'buyer' }
+  if (countered) return { kind: 'counter', madeBy: otherSide(countered.madeBy) }
   return deal.terms.acceptanceDate
     ? { kind: 'amendment', madeBy: deal.transaction.side }
     : { kind: 'offer', madeBy: 'buyer' }

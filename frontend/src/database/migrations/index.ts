@@ -7,6 +7,7 @@ import { repairTables } from './0001/repairs'
 import { scanTables } from './0001/scans'
 import { termsTables } from './0001/terms'
 import { brandingColumns } from './0002/branding'
+import { dealCardColumns } from './0002/dealCards'
 import { syncTables } from './0002/sync'
 
 export type Migration = readonly string[]
@@ -23,5 +24,5 @@ export const migrations: readonly Migration[] = [
     ...scanTables,
     ...bookkeepingTables,
   ],
-  [...brandingColumns, ...syncTables],
+  [...brandingColumns, ...dealCardColumns, ...syncTables],
 ]

@@ -1,4 +1,4 @@
-import { dealCardSources, stageLabels } from '@deal-workspace/shared'
+import { dealCardSources, stageLabels, wordParties } from '@deal-workspace/shared'
 import { useState, type ReactElement } from 'react'
 import { Button, Checkbox, Group, Loaded, Row, RowCard, SearchField, Text } from '@/components/ui'
 import { listDealCards } from '@/database'
@@ -41,8 +41,9 @@ export function DealChooser({ chosenIds, onChange }: DealChooserProps): ReactEle
             <Text variant="small">{search ? 'No deals match.' : 'Local has no deals yet.'}</Text>
           ) : (
             <RowCard>
-              {cards.map(({ transactionId, address, stage, clientName }) => {
-                const subtitle = [stageLabels[stage], clientName].filter(Boolean).join(' · ')
+              {cards.map((card) => {
+                const { transactionId, address } = card
+                const subtitle = `${stageLabels[card.stage]} · ${wordParties(card)}`
                 return (
                   <Row
                     key={transactionId}

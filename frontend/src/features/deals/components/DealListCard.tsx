@@ -1,7 +1,7 @@
 import {
   formatDate,
   formatMoney,
-  sideLabels,
+  wordParties,
   type Country,
   type DealCard,
   type WallClock,
@@ -31,9 +31,6 @@ export const DealListCard = memo(function DealListCard({
 }: DealListCardProps): ReactElement {
   const styles = useStyles()
   const openDeal = useOpenDeal()
-  const client = card.clientName
-    ? `${sideLabels[card.side]}: ${card.clientName}`
-    : `${sideLabels[card.side]} side`
   return (
     <Card onPress={() => openDeal(card.transactionId)}>
       <Inline spread wrap>
@@ -47,7 +44,9 @@ export const DealListCard = memo(function DealListCard({
       </Inline>
       <Stack gap="none">
         <Text variant="heading">{card.address}</Text>
-        <Text variant="small">{[card.locality, client].filter(Boolean).join(' · ')}</Text>
+        <Text variant="small">
+          {[card.locality, wordParties(card)].filter(Boolean).join(' · ')}
+        </Text>
         {assignee && (
           <Inline gap="xs">
             <Icon shape={UserCheck} size={size.smallIcon} />

@@ -1,4 +1,4 @@
-import { sideLabels, stageLabels } from '@deal-workspace/shared'
+import { stageLabels, wordParties } from '@deal-workspace/shared'
 import FolderArchive from 'lucide-react-native/icons/folder-archive'
 import type { ReactElement } from 'react'
 import { Group, Loaded, Row, RowCard, useSheets } from '@/components/ui'
@@ -17,15 +17,13 @@ export function PropertyExports({ propertyId }: { propertyId: string }): ReactEl
       <Loaded query={deals}>
         {(cards) => (
           <RowCard>
-            {cards.map(({ transactionId, stage, side, clientName }) => (
+            {cards.map((card) => (
               <Row
-                key={transactionId}
+                key={card.transactionId}
                 icon={FolderArchive}
                 title="Export deal file"
-                subtitle={[stageLabels[stage], clientName ?? `${sideLabels[side]} side`].join(
-                  ' · ',
-                )}
-                onPress={() => sheets.open(<ExportSheet transactionId={transactionId} />)}
+                subtitle={`${stageLabels[card.stage]} · ${wordParties(card)}`}
+                onPress={() => sheets.open(<ExportSheet transactionId={card.transactionId} />)}
               />
             ))}
           </RowCard>

@@ -1,4 +1,4 @@
-import { formatMoney, sideLabels } from '@deal-workspace/shared'
+import { formatMoney, wordParties } from '@deal-workspace/shared'
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
@@ -33,13 +33,15 @@ export function OtherDealsGroup(): ReactElement {
         <Text variant="small">Add one for a backup offer, or a new buyer on this property.</Text>
       ) : (
         <RowCard>
-          {others.map(({ transactionId, clientName, side, priceCents, stage }) => (
+          {others.map((card) => (
             <Row
-              key={transactionId}
-              title={clientName ?? `${sideLabels[side]} side`}
-              subtitle={priceCents ? formatMoney(priceCents, workspace.country) : 'No price yet'}
-              badge={<StageChip stage={stage} />}
-              onPress={() => router.push(routes.deal(transactionId))}
+              key={card.transactionId}
+              title={wordParties(card)}
+              subtitle={
+                card.priceCents ? formatMoney(card.priceCents, workspace.country) : 'No price yet'
+              }
+              badge={<StageChip stage={card.stage} />}
+              onPress={() => router.push(routes.deal(card.transactionId))}
             />
           ))}
         </RowCard>
