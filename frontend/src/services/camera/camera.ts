@@ -1,6 +1,5 @@
 import { photoSizeProblem } from '@deal-workspace/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { File, Paths } from 'expo-file-system'
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -9,6 +8,7 @@ import {
   type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker'
+import { discardPicked } from './discardPicked'
 import { uprightPicture } from './scaling'
 import { CameraDenied, type Photo, type PhotoErrand, type PictureShape } from './types'
 
@@ -30,14 +30,6 @@ async function photoOf(
   }
 }
 
-/**
- * The picker's copy holds the photo's location, and would outlive a deleted deal. For a file of
- * unknown type, Android gives the user's own instead, which must stay.
- */
-function discardCopy({ uri }: ImagePickerAsset): void {
-  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete()
-}
-
 /** One at a time: each holds a full-size bitmap while it is converted. */
 async function photosOf({ assets }: ImagePickerResult, shape = PHOTO): Promise<Photo[]> {
   const photos: Photo[] = []
@@ -45,7 +37,7 @@ async function photosOf({ assets }: ImagePickerResult, shape = PHOTO): Promise<P
     for (const asset of assets ?? []) photos.push(await photoOf(asset, shape))
     return photos
   } finally {
-    assets?.forEach(discardCopy)
+    for (const { uri } of assets ?? []) discardPicked(uri)
   }
 }
 

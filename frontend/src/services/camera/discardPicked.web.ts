@@ -1,0 +1,3 @@
+export function discardPicked(uri: string): void {
+  URL.revokeObjectURL(uri)
+}
