@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import { use, useState, type ReactElement, type ReactNode } from 'react'
+import { use, type ReactElement, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space } from '@/theme'
@@ -8,7 +7,6 @@ import { Backdrop, BrandLogo } from './Brand'
 import { IconButton } from './Button'
 import { Cramped, Inline, Stack } from './Layout'
 import { Text } from './Text'
-import { useAfterPaint } from './useAfterPaint'
 
 interface ScreenProps {
   /** Above the tab bar, which already clears the home bar. */
@@ -87,34 +85,6 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
-function RowGap(): ReactElement {
-  return <View style={styles.rowGap} />
-}
-
-const DRAW_DISTANCE = 500
-// Each pass over the first rows forces a layout, and FlashList would take two rows a pass.
-const fewerPasses = { initialDrawBatchSize: 6 }
-
-/** A `Page` for a list that can grow long: only the rows in view are drawn. */
-export function ListPage<Item>(list: FlashListProps<Item>): ReactElement {
-  // Rows beyond the screen's edge wait until those in view are showing.
-  const [drawDistance, setDrawDistance] = useState(0)
-  useAfterPaint(0, () => setDrawDistance(DRAW_DISTANCE))
-  return (
-    <FlashList
-      drawDistance={drawDistance}
-      overrideProps={fewerPasses}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={[styles.listPadded, use(Cramped) && styles.cramped]}
-      ListHeaderComponentStyle={styles.listHeader}
-      ItemSeparatorComponent={RowGap}
-      {...list}
-    />
-  )
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   readable: { width: '100%', maxWidth: size.readableWidth, alignSelf: 'center' },
@@ -123,8 +93,4 @@ const styles = StyleSheet.create({
   padded: { padding: space.md, paddingBottom: space.xl },
   cramped: { paddingHorizontal: space.sm },
   spaced: { gap: space.lg },
-  // Leaves room for a floating button under the last row.
-  listPadded: { padding: space.md, paddingBottom: 88 },
-  rowGap: { height: space.sm },
-  listHeader: { paddingBottom: space.md },
 })

@@ -37,7 +37,7 @@ interface SectionPageProps {
 
 /**
  * A page that is off screen keeps the deal as it last saw it, so taps never wait on it. A timer
- * brings a neighbour up to date: FlashList crashes when a deferred render is interrupted.
+ * brings a neighbour up to date: a deferred render can be dropped after FlashList has acted on it.
  */
 export const SectionPage = memo(function SectionPage({
   section,
