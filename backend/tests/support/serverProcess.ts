@@ -2,11 +2,15 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
 
-const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url))
+const pathOf = (file: string) => fileURLToPath(new URL(`../../${file}`, import.meta.url))
+
+const FROM_SOURCE = ['--import', 'tsx', pathOf('src/main.ts')]
+/** What the package ships. It needs a build first. */
+export const AS_BUILT = [pathOf('dist/command.mjs')]
 
 /** The server as a host runs it, in a process of its own. `env` includes a `TestStorage`'s. */
-export async function startServerProcess(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
+export async function startServerProcess(env: Record<string, string>, program = FROM_SOURCE) {
+  const child = spawn(process.execPath, program, {
     env: {
       PATH: process.env.PATH,
       HOST: '127.0.0.1',

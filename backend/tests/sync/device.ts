@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto'
 import { dealFrom, recordTypes, type Role, type SyncTransport } from '@deal-workspace/shared'
 import { migrate } from '@/database/migrate'
 import { WorkspaceStore } from '@/database/workspaceStore'
 import { Api } from '@/services/api/api'
 import { syncOnce } from '@/services/sync/syncOnce'
 import { runOn } from '../../../frontend/tests/sqlite/runOn'
-import { emptyDatabase } from '../../../frontend/tests/sqlite/testStore'
+import { emptyDatabase, newTestId } from '../../../frontend/tests/sqlite/testStore'
 import type { TestUser } from '../support'
 
 export type Device = Awaited<ReturnType<typeof openDevice>>
@@ -22,7 +21,7 @@ export interface Seat {
 export async function openDevice(
   { url, workspaceId, user, role }: Seat,
   path = ':memory:',
-  newId: () => string = randomUUID,
+  newId = newTestId,
 ) {
   const { sqlite, db } = emptyDatabase(path)
   sqlite.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL')

@@ -1,11 +1,12 @@
 import {
+  timeOrderedId,
   UNNAMED_USER,
   type Actor,
   type HolidayOverride,
   type Teammate,
   type Workspace,
 } from '@deal-workspace/shared'
-import { randomUUID } from 'expo-crypto'
+import { getRandomValues } from 'expo-crypto'
 import { createStore, type StoreApi } from 'zustand'
 import { openDatabase, WorkspaceStore, type Topic } from '@/database'
 import { listTeammates } from '@/database/queries/teammates'
@@ -46,6 +47,8 @@ export function actorIn(
   return { id: link.userId, name: member?.name ?? UNNAMED_USER, role: member?.role ?? 'viewer' }
 }
 
+const newId = (): string => timeOrderedId(Date.now(), getRandomValues(new Uint8Array(16)))
+
 async function readBasics(store: WorkspaceStore): Promise<WorkspaceBasics | null> {
   const { workspace, holidayOverride } = await store.read({})
   if (!workspace[0]) return null
@@ -63,7 +66,7 @@ export async function openWorkspace(
     actorIn(link, basics.getState()?.teammates ?? [], useDeviceSettings.getState().profile.name)
   const store = new WorkspaceStore(
     db,
-    () => ({ actor: currentActor(), now: new Date().toISOString(), newId: randomUUID }),
+    () => ({ actor: currentActor(), now: new Date().toISOString(), newId }),
     link !== null,
   )
   const refreshBasics = async (): Promise<void> => basics.setState(await readBasics(store), true)

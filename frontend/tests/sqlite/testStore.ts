@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto'
-import { createLocalWorkspace } from '@deal-workspace/shared'
+import { createLocalWorkspace, timeOrderedId } from '@deal-workspace/shared'
 import Sqlite from 'better-sqlite3'
 import { Kysely, SqliteDialect } from 'kysely'
 import { migrate } from '@/database/migrate'
 import type { Tables } from '@/database/schema'
 import { WorkspaceStore } from '@/database/workspaceStore'
 import { runOn } from './runOn'
+
+export const newTestId = () => timeOrderedId(Date.now(), crypto.getRandomValues(new Uint8Array(16)))
 
 export function emptyDatabase(path = ':memory:') {
   const sqlite = new Sqlite(path)
@@ -20,7 +21,7 @@ export async function openTestStore({
   const { sqlite, db } = emptyDatabase(path)
   await migrate(db)
   const actor = { id: 'local', name: 'You', role: 'owner' } as const
-  const store = new WorkspaceStore(db, () => ({ actor, now: now(), newId: randomUUID }))
+  const store = new WorkspaceStore(db, () => ({ actor, now: now(), newId: newTestId }))
 
   const run = runOn(store)
   await run(createLocalWorkspace, { region: 'US', timeZone: 'America/Chicago' })
