@@ -15,7 +15,8 @@ export const linkFields: readonly LinkField[] = recordTypes.flatMap((from) =>
 )
 
 export function linkedIds(record: AnyRecord, field: string): string[] {
-  return [fieldOf(record, field)].flat().filter((id) => typeof id === 'string')
+  const value = fieldOf(record, field)
+  return (Array.isArray(value) ? value : [value]).filter((id) => typeof id === 'string')
 }
 
 export interface Dependent {

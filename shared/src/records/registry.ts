@@ -49,7 +49,9 @@ export type RecordSet = { readonly [Type in RecordType]: readonly RecordOf<Type>
 export const recordKinds: { [Type in RecordType]: RecordKind<RecordOf<Type>> } = kinds
 
 export function recordSetOf(recordsOf: (type: RecordType) => readonly AnyRecord[]): RecordSet {
-  return Object.fromEntries(recordTypes.map((type) => [type, recordsOf(type)])) as RecordSet
+  const records: Partial<Record<RecordType, readonly AnyRecord[]>> = {}
+  for (const type of recordTypes) records[type] = recordsOf(type)
+  return records as RecordSet
 }
 
 /** A field's value, for code that serves every record type. */
