@@ -36,7 +36,7 @@ function AddressHeader(): ReactElement {
 }
 
 /** It stays as it is when the section changes. */
-const DealHeader = memo(function DealHeader(): ReactElement {
+const AddressAndStage = memo(function AddressAndStage(): ReactElement {
   return (
     <>
       <AddressHeader />
@@ -57,7 +57,7 @@ export function DealScreen(): ReactElement {
       <Screen wide>
         <View style={styles.panes}>
           <Stack gap="none" grow>
-            <DealHeader />
+            <AddressAndStage />
             <SectionSwitcher current={current} paneWidth={hasTwoPanes ? width / 2 : width} />
           </Stack>
           {hasTwoPanes && <View style={styles.hinge} />}
