@@ -24,8 +24,8 @@ const shell = {
   CXXFLAGS: '-O0',
 }
 
-async function npm(cwd: string, ...args: string[]) {
-  return (await promisify(execFile)('npm', args, { cwd, env: shell, maxBuffer: 1e8 })).stdout
+function npm(cwd: string, ...args: string[]) {
+  return promisify(execFile)('npm', args, { cwd, env: shell, maxBuffer: 1e8 })
 }
 
 async function serve(cwd: string, env: Record<string, string>) {
@@ -46,8 +46,11 @@ async function serve(cwd: string, env: Record<string, string>) {
 
 const sources = {
   async 'a packed file'(folder: string) {
-    const packed = await npm(project, 'pack', '--pack-destination', folder)
-    return join(folder, packed.trim())
+    await npm(project, 'pack', '--pack-destination', folder)
+    return join(
+      folder,
+      readdirSync(folder).find((name) => name.endsWith('.tgz'))!,
+    )
   },
   'a git URL': () => Promise.resolve(`git+${pathToFileURL(project).href}`),
 }
