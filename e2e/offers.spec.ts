@@ -168,7 +168,7 @@ test('the deals on a listing are told apart by their buyers', async ({ page }) =
   await addBuyer('Ana First')
   await button(page, 'Add another deal').click()
   await button(page, 'Start deal').click()
-  await expect(button(page, /^Seller: Sam Lee · Buyer: Ana First/)).toBeVisible()
+  await expect(button(page, /^Seller: Sam Lee Buyer: Ana First/)).toBeVisible()
   await addBuyer('Bo Backup')
   await checkScreen(page, 'listing-other-deals')
 

@@ -75,7 +75,7 @@ export function dealCardOf(deal: Deal): DealCard {
 }
 
 /** The client and the other party. A listing's deals share their seller, so only both tell them apart. */
-export function wordParties({ side, clientName, otherPartyName }: DealCard): string {
+export function wordParties({ side, clientName, otherPartyName }: DealCard): [string, ...string[]] {
   const client = clientName ? `${sideLabels[side]}: ${clientName}` : `${sideLabels[side]} side`
-  return otherPartyName ? `${client} · ${sideLabels[otherSide(side)]}: ${otherPartyName}` : client
+  return otherPartyName ? [client, `${sideLabels[otherSide(side)]}: ${otherPartyName}`] : [client]
 }

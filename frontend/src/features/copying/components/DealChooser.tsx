@@ -43,7 +43,7 @@ export function DealChooser({ chosenIds, onChange }: DealChooserProps): ReactEle
             <RowCard>
               {cards.map((card) => {
                 const { transactionId, address } = card
-                const subtitle = `${stageLabels[card.stage]} · ${wordParties(card)}`
+                const subtitle = [stageLabels[card.stage], ...wordParties(card)].join(' · ')
                 return (
                   <Row
                     key={transactionId}

@@ -31,6 +31,7 @@ export const DealListCard = memo(function DealListCard({
 }: DealListCardProps): ReactElement {
   const styles = useStyles()
   const openDeal = useOpenDeal()
+  const [client, otherParty] = wordParties(card)
   return (
     <Card onPress={() => openDeal(card.transactionId)}>
       <Inline spread wrap>
@@ -45,8 +46,9 @@ export const DealListCard = memo(function DealListCard({
       <Stack gap="none">
         <Text variant="heading">{card.address}</Text>
         <Text variant="small">
-          {[card.locality, wordParties(card)].filter(Boolean).join(' · ')}
+          {[card.locality, client].filter(Boolean).join(' · ')}
         </Text>
+        {otherParty && <Text variant="small">{otherParty}</Text>}
         {assignee && (
           <Inline gap="xs">
             <Icon shape={UserCheck} size={size.smallIcon} />

@@ -22,7 +22,7 @@ export function PropertyExports({ propertyId }: { propertyId: string }): ReactEl
                 key={card.transactionId}
                 icon={FolderArchive}
                 title="Export deal file"
-                subtitle={`${stageLabels[card.stage]} · ${wordParties(card)}`}
+                subtitle={[stageLabels[card.stage], ...wordParties(card)].join(' · ')}
                 onPress={() => sheets.open(<ExportSheet transactionId={card.transactionId} />)}
               />
             ))}

@@ -36,7 +36,7 @@ export function OtherDealsGroup(): ReactElement {
           {others.map((card) => (
             <Row
               key={card.transactionId}
-              title={wordParties(card)}
+              title={wordParties(card).join('\n')}
               subtitle={
                 card.priceCents ? formatMoney(card.priceCents, workspace.country) : 'No price yet'
               }
