@@ -40,6 +40,5 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: radius.input,
     borderWidth: 1,
     borderColor: palette.controlOutline,
-    backgroundColor: palette.card,
   },
 }))
