@@ -69,8 +69,8 @@ export function listOf(values: readonly string[]): RawBuilder<string> {
 }
 
 /**
- * Inserts rows in one statement, or updates those whose `key` is there. They travel as one JSON
- * parameter, which costs a single call across the native bridge however many there are.
+ * Inserts rows in one statement, or updates those whose `key` is there and that differ. They travel
+ * as one JSON parameter, which costs a single call across the native bridge however many there are.
  */
 export async function upsertRows(
   db: Database,
@@ -81,11 +81,13 @@ export async function upsertRows(
   const names = Object.keys(rows[0] ?? {})
   if (names.length === 0) return
   const values = rows.map((row) => names.map((name) => (row as LooseRow)[name]))
-  const quoted = names.map((name) => `"${name}"`)
+  const stored = sql.raw(names.map((name) => `"${name}"`).join())
+  const given = sql.raw(names.map((name) => `excluded."${name}"`).join())
+  // Held as JSONB, a row is parsed once and not for each of its columns.
   await sql`
-    INSERT INTO ${sql.table(table)} (${sql.raw(quoted.join())})
-    SELECT ${sql.raw(names.map((_, position) => `value ->> ${position}`).join())}
-    FROM json_each(${JSON.stringify(values)}) WHERE true
-    ON CONFLICT (${sql.ref(key)}) DO UPDATE SET ${sql.raw(quoted.map((name) => `${name} = excluded.${name}`).join())}
+    WITH batch AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(${JSON.stringify(values)}))
+    INSERT INTO ${sql.table(table)} (${stored})
+    SELECT ${sql.raw(names.map((_, position) => `row ->> ${position}`).join())} FROM batch WHERE true
+    ON CONFLICT (${sql.ref(key)}) DO UPDATE SET (${stored}) = (${given}) WHERE (${stored}) IS NOT (${given})
   `.execute(db)
 }

@@ -76,6 +76,14 @@ export async function enqueue(
     refuse('That changes too many records at once for a shared workspace. Nothing was changed.')
   }
   await addToQueue(trx, action)
+  const createdIds = changes.filter(({ before }) => !before).map(({ id }) => id)
+  if (createdIds.length > 0) {
+    await trx
+      .updateTable('queuedRecord')
+      .set({ isCreated: 1 })
+      .where('id', 'in', listOf(createdIds))
+      .execute()
+  }
 
   const newFileKeys = changes.flatMap(({ type, before, after }) =>
     fileKeysOf(type, after).filter((key) => !fileKeysOf(type, before).includes(key)),

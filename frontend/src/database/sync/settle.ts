@@ -1,5 +1,5 @@
 import { recordKinds, recordTypes, type FeedItem, type RecordType } from '@deal-workspace/shared'
-import { sql } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
 import { refreshDealCards, type ChangedRecord } from '../refreshDealCards'
 import type { Database } from '../schema'
 import { syncTouch, type Touch } from '../touches'
@@ -32,8 +32,9 @@ class Changed {
 }
 
 /**
- * Takes back what the device wrote, or with `everything` all that it holds. Records are only marked,
+ * Takes back what the device created, or with `everything` all that it holds. Records are only marked,
  * by a negative `rowid`, because deleting a deal that is about to return would lose its unfinished scan.
+ * One that was only edited stays, to be overwritten by the server's copy.
  */
 async function takeBack(
   trx: Database,
@@ -42,14 +43,19 @@ async function takeBack(
 ): Promise<RecordType[]> {
   const queued = await trx.selectFrom('queuedRecord').selectAll().execute()
   for (const record of queued) changed.addRecord(record, false)
-  const types = everything ? [...recordTypes] : [...new Set(queued.map(({ type }) => type))]
-  const isTaken = everything ? sql`true` : sql`id IN (SELECT id FROM queuedRecord)`
-  const isQueuedEntry = sql`id IN (SELECT value ->> 'id' FROM queuedAction, json_each(body, '$.entries'))`
+  const createdTypes = new Set(queued.filter(({ isCreated }) => isCreated).map(({ type }) => type))
+  const types = everything ? [...recordTypes] : [...createdTypes]
+  const among = (ids: string): RawBuilder<unknown> =>
+    sql.raw(everything ? 'true' : `id IN (${ids})`)
+  const isCreated = among('SELECT id FROM queuedRecord WHERE isCreated')
+  const isQueuedEntry = among(
+    `SELECT value ->> 'id' FROM queuedAction, json_each(body, '$.entries')`,
+  )
 
   for (const type of types)
-    await sql`UPDATE ${sql.table(type)} SET rowid = -rowid WHERE ${isTaken}`.execute(trx)
-  await sql`DELETE FROM tombstone WHERE ${isTaken}`.execute(trx)
-  await sql`DELETE FROM activityEntry WHERE ${everything ? isTaken : isQueuedEntry}`.execute(trx)
+    await sql`UPDATE ${sql.table(type)} SET rowid = -rowid WHERE ${isCreated}`.execute(trx)
+  await sql`DELETE FROM tombstone WHERE ${among('SELECT id FROM queuedRecord')}`.execute(trx)
+  await sql`DELETE FROM activityEntry WHERE ${isQueuedEntry}`.execute(trx)
   if (everything) {
     await trx.deleteFrom('member').execute()
     await trx.deleteFrom('dealCard').execute()

@@ -26,8 +26,8 @@ export interface SyncTables {
     size: number
     body: string
   }
-  /** Each record that a queued action changed, at its latest version. */
-  queuedRecord: Omit<Tombstone, 'dismissed'>
+  /** Each record that a queued action changed, at its latest version, and whether one created it. */
+  queuedRecord: Omit<Tombstone, 'dismissed'> & { isCreated: Generated<number> }
   /** Pulled items, and the server's copies of refused records, that wait to be applied together. */
   incomingPage: { position: Generated<number>; items: string }
   /** Files that the server is not known to have. A device that holds one uploads it. */

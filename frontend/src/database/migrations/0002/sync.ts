@@ -12,7 +12,8 @@ export const syncTables: string[] = [
     size INTEGER NOT NULL, body TEXT NOT NULL
   ) STRICT`,
   `CREATE TABLE queuedRecord (
-    id TEXT PRIMARY KEY NOT NULL, type TEXT NOT NULL, transactionId TEXT, version INTEGER NOT NULL
+    id TEXT PRIMARY KEY NOT NULL, type TEXT NOT NULL, transactionId TEXT, version INTEGER NOT NULL,
+    isCreated INTEGER NOT NULL DEFAULT 0
   ) STRICT`,
   index('queuedRecord', 'transactionId'),
   `CREATE TABLE incomingPage (position INTEGER PRIMARY KEY, items TEXT NOT NULL) STRICT`,
