@@ -3,6 +3,7 @@ import { plainProperty } from '@deal-workspace/shared/testing'
 import { afterAll, expect, test } from 'vitest'
 import { startTestServer } from '../support'
 import { backUpFeed } from './backUpFeed'
+import { openDevice } from './device'
 import { converge, overwrittenOn, setTerms, startTeam } from './team'
 
 const server = await startTestServer()
@@ -65,4 +66,22 @@ test('a restore between a push and its pull loses nothing', async () => {
   await restore()
   await converge(ana, ben)
   expect((await ben.deal(transactionId)).terms.priceCents).toBe(410_000_00)
+})
+
+test('a first pull that a restore interrupts starts again, and offers none of its half', async () => {
+  const { ana, workspaceId } = await startTeam(server)
+  const restore = await backUpFeed(server.db, workspaceId)
+  const before = ana.contents()
+  await ana.run(shared.addProperty, birch)
+  await ana.sync()
+
+  const device = await openDevice({ url: server.url, workspaceId, user: ana.user, role: 'owner' })
+  const pull = (request) =>
+    device.all(`SELECT id FROM activityEntry WHERE address = '${birch.address}'`).length > 0
+      ? Promise.reject(new Error('cut off'))
+      : device.transport.pull({ ...request, limit: 5 })
+  await expect(device.sync({ pull })).rejects.toThrow('cut off')
+  await restore()
+  await device.sync()
+  expect(device.contents()).toEqual(before)
 })

@@ -1,5 +1,8 @@
 import type { FeedItem } from '@deal-workspace/shared'
 import type { Database } from '../schema'
+import { applyItems } from './applyItems'
+import { updateSyncState } from './state'
+import type { SyncPhase } from './tables'
 
 /** Sets items aside until they can be applied with the rest of their pull. */
 export async function stage(trx: Database, items: readonly FeedItem[]): Promise<void> {
@@ -8,6 +11,32 @@ export async function stage(trx: Database, items: readonly FeedItem[]): Promise<
     .insertInto('incomingPage')
     .values({ items: JSON.stringify(items) })
     .execute()
+}
+
+/**
+ * Keeps a page of a pull that is not whole yet. Most of a first pull is Activity, which links to
+ * nothing and cannot be seen before the workspace opens, so that is stored at once.
+ */
+export async function keepPage(
+  trx: Database,
+  items: readonly FeedItem[],
+  phase: SyncPhase,
+): Promise<void> {
+  const waits = ({ type }: FeedItem): boolean => phase !== 'first' || type !== 'activityEntry'
+  await applyItems(
+    trx,
+    items.filter((item) => !waits(item)),
+  )
+  await stage(trx, items.filter(waits))
+}
+
+/** Forgets the pages of an unfinished pull. */
+export async function dropPages(trx: Database, phase: SyncPhase): Promise<void> {
+  await trx.deleteFrom('incomingPage').execute()
+  if (phase !== 'first') return
+  await updateSyncState(trx, { isSettling: 1 })
+  await trx.deleteFrom('activityEntry').execute()
+  await updateSyncState(trx, { isSettling: 0 })
 }
 
 /** Visits what has been set aside, oldest first and one page in memory at a time. */

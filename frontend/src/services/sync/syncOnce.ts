@@ -6,7 +6,7 @@ import {
   type SyncTransport,
 } from '@deal-workspace/shared'
 import type { Database } from '@/database/schema'
-import { stage } from '@/database/sync/incoming'
+import { dropPages, keepPage } from '@/database/sync/incoming'
 import { offerMissing } from '@/database/sync/offerMissing'
 import { nextBatch, recordAnswers } from '@/database/sync/queue'
 import { settle } from '@/database/sync/settle'
@@ -20,9 +20,9 @@ const MOST_HALVINGS = 6
 
 const minuteOf = (instant: string | null): string | undefined => instant?.slice(0, 16)
 
-async function startComparing(db: Database): Promise<void> {
+async function startComparing(db: Database, { phase }: SyncState): Promise<void> {
   await db.transaction().execute(async (trx) => {
-    await trx.deleteFrom('incomingPage').execute()
+    await dropPages(trx, phase)
     await updateSyncState(trx, { cursor: null, phase: 'comparing' })
   })
 }
@@ -40,7 +40,7 @@ function takePage(
   return store.db.transaction().execute(async (trx) => {
     const state = await readSyncState(trx)
     if (hasMore || state.phase === 'comparing' || state.unanswered > 0) {
-      await stage(trx, items)
+      await keepPage(trx, items, state.phase)
       await updateSyncState(trx, { cursor })
       if (!hasMore && state.phase === 'comparing') await offerMissing(trx, context)
       return null
@@ -86,7 +86,7 @@ export async function syncOnce(
         : await transport.pull({ ...request, limit: Math.ceil(MAX_PULL_ITEMS * share) })
 
     if ('isRestored' in response) {
-      await startComparing(db)
+      await startComparing(db, state)
       await store.announce([syncTouch])
     } else if ('answers' in response) {
       await recordAnswers(db, response.answers, response.cursor)
