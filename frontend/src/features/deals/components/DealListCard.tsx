@@ -45,9 +45,7 @@ export const DealListCard = memo(function DealListCard({
       </Inline>
       <Stack gap="none">
         <Text variant="heading">{card.address}</Text>
-        <Text variant="small">
-          {[card.locality, client].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="small">{[card.locality, client].filter(Boolean).join(' · ')}</Text>
         {otherParty && <Text variant="small">{otherParty}</Text>}
         {assignee && (
           <Inline gap="xs">
