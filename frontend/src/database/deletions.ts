@@ -31,3 +31,14 @@ export function storeTombstones(
     })),
   )
 }
+
+/** A trigger refuses to delete an Activity entry, except during `work`. The caller holds the transaction. */
+export async function withTrailUnlocked<Result>(
+  trx: Database,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await trx.updateTable('syncState').set({ isSettling: 1 }).execute()
+  const result = await work()
+  await trx.updateTable('syncState').set({ isSettling: 0 }).execute()
+  return result
+}

@@ -7,6 +7,7 @@ import {
   type BackupRow,
 } from '@deal-workspace/shared'
 import { sql } from 'kysely'
+import { withTrailUnlocked } from '../deletions'
 import { storeDealCards } from '../refreshDealCards'
 import { upsertRows } from '../rows'
 import type { Database } from '../schema'
@@ -17,11 +18,10 @@ const RESTORE_CACHE_KIB = 64 * 1024
 
 /** Calendar links stay, so that the events of deadlines that go are removed from the calendar. */
 async function clearTables(trx: Database): Promise<void> {
-  // The trail can be deleted only while this is set.
-  await trx.updateTable('syncState').set({ isSettling: 1 }).execute()
-  for (const table of ['dealCard' as const, ...[...backupTables].reverse()])
-    await trx.deleteFrom(table).execute()
-  await trx.updateTable('syncState').set({ isSettling: 0 }).execute()
+  await withTrailUnlocked(trx, async () => {
+    for (const table of ['dealCard' as const, ...[...backupTables].reverse()])
+      await trx.deleteFrom(table).execute()
+  })
 }
 
 async function checkWhole(trx: Database, manifest: BackupManifest): Promise<void> {

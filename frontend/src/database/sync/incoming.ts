@@ -1,7 +1,7 @@
 import type { FeedItem } from '@deal-workspace/shared'
+import { withTrailUnlocked } from '../deletions'
 import type { Database } from '../schema'
 import { applyItems } from './applyItems'
-import { updateSyncState } from './state'
 import type { SyncPhase } from './tables'
 
 /** Sets items aside until they can be applied with the rest of their pull. */
@@ -33,10 +33,8 @@ export async function keepPage(
 /** Forgets the pages of an unfinished pull. */
 export async function dropPages(trx: Database, phase: SyncPhase): Promise<void> {
   await trx.deleteFrom('incomingPage').execute()
-  if (phase !== 'first') return
-  await updateSyncState(trx, { isSettling: 1 })
-  await trx.deleteFrom('activityEntry').execute()
-  await updateSyncState(trx, { isSettling: 0 })
+  if (phase === 'first')
+    await withTrailUnlocked(trx, () => trx.deleteFrom('activityEntry').execute())
 }
 
 /** Visits what has been set aside, oldest first and one page in memory at a time. */

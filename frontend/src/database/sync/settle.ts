@@ -1,5 +1,6 @@
 import { recordKinds, recordTypes, type FeedItem, type RecordType } from '@deal-workspace/shared'
 import { sql, type RawBuilder } from 'kysely'
+import { withTrailUnlocked } from '../deletions'
 import { refreshDealCards, type ChangedRecord } from '../refreshDealCards'
 import type { Database } from '../schema'
 import { syncTouch, type Touch } from '../touches'
@@ -81,9 +82,10 @@ export async function settle(
     if (phase === 'following') await noteOverwritten(trx, items, userId)
   }
 
-  await updateSyncState(trx, { isSettling: 1 })
   await noteRefusedActions(trx, userId)
-  const markedTypes = await takeBack(trx, phase === 'offering', changed)
+  const markedTypes = await withTrailUnlocked(trx, () =>
+    takeBack(trx, phase === 'offering', changed),
+  )
   await forEachStaged(trx, apply)
   await apply(lastPage)
   for (const type of markedTypes)
@@ -92,7 +94,7 @@ export async function settle(
   await refreshDealCards(trx, [...changed.records.values()])
   for (const table of ['queuedAction', 'queuedRecord', 'incomingPage'] as const)
     await trx.deleteFrom(table).execute()
-  await updateSyncState(trx, { isSettling: 0, phase: 'following' })
+  await updateSyncState(trx, { phase: 'following' })
 
   const everyType = phase === 'offering' ? recordTypes : []
   return [
