@@ -3,6 +3,7 @@ import {
   localityOf,
   otherSide,
   sideLabels,
+  stageLabels,
   type Deal,
   type RecordType,
   type Side,
@@ -78,4 +79,9 @@ export function dealCardOf(deal: Deal): DealCard {
 export function wordParties({ side, clientName, otherPartyName }: DealCard): [string, ...string[]] {
   const client = clientName ? `${sideLabels[side]}: ${clientName}` : `${sideLabels[side]} side`
   return otherPartyName ? [client, `${sideLabels[otherSide(side)]}: ${otherPartyName}`] : [client]
+}
+
+/** One line that tells a deal from the others at its address. */
+export function wordStageAndParties(card: DealCard): string {
+  return [stageLabels[card.stage], ...wordParties(card)].join(' · ')
 }

@@ -1,4 +1,4 @@
-import { dealCardSources, stageLabels, wordParties } from '@deal-workspace/shared'
+import { dealCardSources, wordStageAndParties } from '@deal-workspace/shared'
 import { useState, type ReactElement } from 'react'
 import { Button, Checkbox, Group, Loaded, Row, RowCard, SearchField, Text } from '@/components/ui'
 import { listDealCards } from '@/database'
@@ -43,7 +43,7 @@ export function DealChooser({ chosenIds, onChange }: DealChooserProps): ReactEle
             <RowCard>
               {cards.map((card) => {
                 const { transactionId, address } = card
-                const subtitle = [stageLabels[card.stage], ...wordParties(card)].join(' · ')
+                const subtitle = wordStageAndParties(card)
                 return (
                   <Row
                     key={transactionId}

@@ -1,4 +1,4 @@
-import { stageLabels, wordParties } from '@deal-workspace/shared'
+import { wordStageAndParties } from '@deal-workspace/shared'
 import FolderArchive from 'lucide-react-native/icons/folder-archive'
 import type { ReactElement } from 'react'
 import { Group, Loaded, Row, RowCard, useSheets } from '@/components/ui'
@@ -22,7 +22,7 @@ export function PropertyExports({ propertyId }: { propertyId: string }): ReactEl
                 key={card.transactionId}
                 icon={FolderArchive}
                 title="Export deal file"
-                subtitle={[stageLabels[card.stage], ...wordParties(card)].join(' · ')}
+                subtitle={wordStageAndParties(card)}
                 onPress={() => sheets.open(<ExportSheet transactionId={card.transactionId} />)}
               />
             ))}
